@@ -1,0 +1,32 @@
+import { defineConfig } from 'vitest/config';
+
+const OUTSIDE = '**/*.outside.test.ts';
+
+export default defineConfig({
+  test: {
+    testTimeout: 60_000,
+    hookTimeout: 120_000,
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: 'domain',
+          include: ['packages/*/src/**/*.test.ts'],
+          exclude: [OUTSIDE],
+          isolate: false,
+          setupFiles: ['packages/domain/testing/seed.ts'],
+        },
+      },
+      {
+        extends: true,
+        test: {
+          name: 'server',
+          include: ['apps/server/{src,testing}/**/*.test.ts', 'apps/*/scripts/**/*.test.ts'],
+          exclude: [OUTSIDE],
+          setupFiles: ['packages/domain/testing/seed.ts'],
+        },
+      },
+      { extends: true, test: { name: 'outside', include: [`{packages,apps}/*/src/${OUTSIDE}`] } },
+    ],
+  },
+});
