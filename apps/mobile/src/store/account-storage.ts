@@ -1,0 +1,33 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { useSession } from './session';
+
+const PREFIX = 'account:';
+
+function scoped(key: string): string | null {
+  const { memberId } = useSession.getState();
+  return memberId && `${PREFIX}${memberId}:${key}`;
+}
+
+/** Storage that belongs to the signed-in member. With nobody signed in it is empty and keeps nothing. */
+export const accountStorage = {
+  async getItem(key: string): Promise<string | null> {
+    const name = scoped(key);
+    return name ? AsyncStorage.getItem(name) : null;
+  },
+  async setItem(key: string, value: string): Promise<void> {
+    const name = scoped(key);
+    if (name) await AsyncStorage.setItem(name, value);
+  },
+  async removeItem(key: string): Promise<void> {
+    const name = scoped(key);
+    if (name) await AsyncStorage.removeItem(name);
+  },
+};
+
+/** Removes what every account left on this device, except that of the member `keep`. */
+export async function wipeAccountStorage(keep?: string): Promise<void> {
+  const keys = await AsyncStorage.getAllKeys();
+  const stale = keys.filter((key) => key.startsWith(PREFIX) && !key.startsWith(`${PREFIX}${keep}:`));
+  if (stale.length > 0) await AsyncStorage.multiRemove(stale);
+}
