@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { makeStyles } from '@/theme/makeStyles';
+import { space } from '@/theme/tokens';
+
+interface StackProps extends ViewProps {
+  gap?: keyof typeof space;
+  /** Takes the free space of the row or column around it. */
+  grow?: boolean;
+}
+
+/** Children one under another. */
+export function Column({ gap = 'cards', grow, style, ...props }: StackProps): ReactNode {
+  return <View {...props} style={[gaps[gap], grow && styles.grow, style]} />;
+}
+
+interface RowProps extends StackProps {
+  wrap?: boolean;
+  /** Pushes the first and last child to the edges. */
+  spread?: boolean;
+  /** Aligns children at the top instead of the middle. */
+  top?: boolean;
+}
+
+/** Children side by side. */
+export function Row({ gap = 'sm', wrap, spread, top, style, ...props }: RowProps): ReactNode {
+  const shape = [styles.row, wrap && styles.wrap, spread && styles.spread, top && styles.top];
+  return <Column {...props} gap={gap} style={[shape, style]} />;
+}
+
+export function Divider(): ReactNode {
+  return <View style={useThemed().divider} />;
+}
+
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])),
+);
+const styles = StyleSheet.create({
+  grow: { flex: 1, minWidth: 0 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+  spread: { justifyContent: 'space-between' },
+  top: { alignItems: 'flex-start' },
+});
+const useThemed = makeStyles(({ colors }) => ({ divider: { height: 1, backgroundColor: colors.border } }));

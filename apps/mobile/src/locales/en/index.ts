@@ -1,0 +1,33 @@
+import alerts from './alerts.json';
+import common from './common.json';
+import donor from './donor.json';
+import events from './events.json';
+import finder from './finder.json';
+import jobs from './jobs.json';
+import map from './map.json';
+import market from './market.json';
+import photos from './photos.json';
+import profile from './profile.json';
+import requests from './requests.json';
+import search from './search.json';
+import seeker from './seeker.json';
+import session from './session.json';
+import trust from './trust.json';
+
+export default {
+  alerts,
+  common,
+  donor,
+  events,
+  finder,
+  jobs,
+  map,
+  market,
+  photos,
+  profile,
+  requests,
+  search,
+  seeker,
+  session,
+  trust,
+};

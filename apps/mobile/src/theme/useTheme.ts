@@ -1,0 +1,8 @@
+import { createContext, use } from 'react';
+import { type Theme, themes } from './themes';
+
+export const ThemeContext = createContext<Theme>(themes.light);
+
+export function useTheme(): Theme {
+  return use(ThemeContext);
+}
