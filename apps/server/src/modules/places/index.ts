@@ -1,0 +1,1 @@
+export { cityKeyOf } from './city-key';
