@@ -25,9 +25,8 @@ export const accountStorage = {
   },
 };
 
-/** Removes what every account left on this device, except that of the member `keep`. */
-export async function wipeAccountStorage(keep?: string): Promise<void> {
-  const keys = await AsyncStorage.getAllKeys();
-  const stale = keys.filter((key) => key.startsWith(PREFIX) && !key.startsWith(`${PREFIX}${keep}:`));
-  if (stale.length > 0) await AsyncStorage.multiRemove(stale);
+/** Removes all that any account left on this device. */
+export async function wipeAccountStorage(): Promise<void> {
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(PREFIX));
+  if (keys.length > 0) await AsyncStorage.multiRemove(keys);
 }
