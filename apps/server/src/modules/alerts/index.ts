@@ -1,0 +1,24 @@
+import type { Feature } from '#platform/feature';
+import { ALERT_COLUMNS, dropOldAlerts, forgetBetween } from './inbox';
+import { routes } from './routes';
+import { deliverAlerts } from './sending';
+import { migrations } from './tables';
+
+export { markSeen } from './inbox';
+export { muteAlerts, sendAlerts } from './sending';
+
+export const alertsFeature: Feature = {
+  migrations,
+  routes,
+  sweep: dropOldAlerts,
+  onConnect: (ctx, viewer) => deliverAlerts(ctx, [viewer.id]),
+  onBlocked: forgetBetween,
+  exportMember: async ({ db }, memberId) => ({
+    alerts: await db.selectFrom('alerts').select(ALERT_COLUMNS).where('memberId', '=', memberId).execute(),
+    devices: await db
+      .selectFrom('devices')
+      .select(['platform', 'updatedAt'])
+      .where('memberId', '=', memberId)
+      .execute(),
+  }),
+};

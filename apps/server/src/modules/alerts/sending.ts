@@ -1,0 +1,70 @@
+import { ALERT_KINDS, type AlertDetails, type AlertFrame, type AlertKind } from '@community/domain/alerts';
+import { sql } from 'kysely';
+import { notBlocked } from '#modules/members';
+import type { Context } from '#platform/context';
+import { memberRoom } from '#platform/realtime';
+import { ALERT_COLUMNS, actorName } from './inbox';
+
+declare module '#platform/realtime' {
+  interface Signals {
+    /** The members who have new alerts. */
+    alertsSaved: string[];
+  }
+}
+
+export interface NewAlert {
+  kind: AlertKind;
+  targetId: string;
+  recipients: string[];
+  /** Whose action or post this is. Those who block her are skipped, and her purge removes the alert. */
+  actorId?: string;
+  details?: AlertDetails;
+  /** With this, a member gets the alert once for each kind, target and occasion. */
+  occasion?: string;
+}
+
+/** Saves an alert for each recipient who wants it, sends it after commit, and returns who got it. */
+export async function sendAlerts(tx: Context, alert: NewAlert): Promise<string[]> {
+  const { kind, targetId, recipients, actorId = null, details = {}, occasion = null } = alert;
+  if (recipients.length === 0) return [];
+  const wanted = ALERT_KINDS[kind];
+  const { rows } = await sql<{ memberId: string }>`
+    insert into alerts (member_id, kind, target_id, actor_id, details, occasion, created_at)
+    select id, ${kind}, ${targetId}, ${actorId}, ${JSON.stringify(details)}, ${occasion}, ${tx.now()}
+    from members
+    where id = any (${recipients}::uuid[]) and status = 'active'
+      and ${wanted ? sql.ref(wanted) : sql`true`} and ${actorId ? notBlocked(actorId, 'id') : sql`true`}
+    on conflict do nothing
+    returning member_id`.execute(tx.db);
+  const alerted = rows.map(({ memberId }) => memberId);
+  if (alerted.length > 0) tx.afterCommit(() => tx.realtime.signal('alertsSaved', alerted));
+  return alerted;
+}
+
+/** Stops alerts that no longer apply from raising a banner later. They stay in the inbox. */
+export async function muteAlerts(tx: Context, targetId: string, kinds: AlertKind[]): Promise<void> {
+  await tx.db
+    .updateTable('alerts')
+    .set({ sentAt: tx.now() })
+    .where('targetId', '=', targetId)
+    .where('kind', 'in', kinds)
+    .where('sentAt', 'is', null)
+    .execute();
+}
+
+/** Sends each waiting alert to its member's sockets. Marking it first means that only one server does. */
+export async function deliverAlerts(ctx: Context, memberIds: string[]): Promise<void> {
+  const here = memberIds.filter(ctx.realtime.isConnectedHere);
+  if (here.length === 0) return;
+  const waiting = await ctx.db
+    .updateTable('alerts')
+    .set({ sentAt: ctx.now() })
+    .where(sql<boolean>`member_id = any (${here}::uuid[])`)
+    .where('sentAt', 'is', null)
+    .where('seenAt', 'is', null)
+    .returning([...ALERT_COLUMNS, 'memberId', actorName])
+    .execute();
+  for (const { memberId, ...alert } of waiting.sort((a, b) => a.createdAt.localeCompare(b.createdAt))) {
+    ctx.realtime.emit(memberRoom(memberId), alert.kind, { id: alert.targetId, alert } satisfies AlertFrame);
+  }
+}
