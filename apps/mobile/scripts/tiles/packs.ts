@@ -21,17 +21,23 @@ const [LOW, HIGH] = [-BUFFER, EXTENT + BUFFER];
 // prettier-ignore
 const LAND: LegacyFeature = { type: 3, tags: null, geometry: [[[LOW, LOW], [HIGH, LOW], [HIGH, HIGH], [LOW, HIGH], [LOW, LOW]]] };
 
-/** A shape whose every corner lies outside the tile, on the corners of its margin, covers all of it. */
-function coversTile(feature: LegacyFeature): boolean {
+/** Clipping leaves a ring that surrounds the tile running along the tile's margin. */
+function surroundsTile(ring: number[][]): boolean {
   const isOnMargin = (value: number): boolean => value === LOW || value === HIGH;
-  if (feature.type !== 3 || feature.geometry.length !== 1) return false;
-  const ring = feature.geometry[0] ?? [];
   const corners = new Set(ring.filter((point) => point.every(isOnMargin)).map(String));
   return corners.size === 4 && ring.every((point) => point.some(isOnMargin));
 }
 
+function isJustRingsAround(feature: LegacyFeature, count: number): boolean {
+  return feature.type === 3 && feature.geometry.length === count && feature.geometry.every(surroundsTile);
+}
+
+/** Inland, the sea's outline and the continent's both surround the tile, and cancel out. */
+const isVisibleWater = (feature: LegacyFeature): boolean => !isJustRingsAround(feature, 2);
+
 function isOpenSea({ water, towns, extra }: Layers): boolean {
-  return water.features.some(coversTile) && towns.features.length + extra.features.length === 0;
+  const isAllWater = water.features.some((feature) => isJustRingsAround(feature, 1));
+  return isAllWater && towns.features.length + extra.features.length === 0;
 }
 
 function tileCutter(data: MapData): (address: TileAddress) => Layers {
@@ -43,11 +49,11 @@ function tileCutter(data: MapData): (address: TileAddress) => Layers {
   const [water, towns, extra] = [index(data.water), index(data.towns), index(data.extra)];
   return ({ z, x, y }) => {
     const cut = (source: GeoJSONVT): LegacyFeature[] => source.getTile(z, x, y)?.features ?? [];
-    // Tiles are 512 pixels wide, so those of zoom z are on screen at the map's zoom z + 1.
+    // Tiles are 512 pixels wide, so those of zoom z are on screen from the map's zoom z + 1 to z + 2.
     const isLabelled = ({ tags }: LegacyFeature): boolean =>
-      z === LAST_TILE_ZOOM || Number(tags?.zoom) <= z + 1;
+      z === LAST_TILE_ZOOM || Number(tags?.zoom) <= z + 2;
     return {
-      water: { features: cut(water) },
+      water: { features: cut(water).filter(isVisibleWater) },
       towns: { features: cut(towns).filter(isLabelled) },
       extra: { features: z >= FIRST_EXTRA_ZOOM ? cut(extra) : [] },
     };

@@ -1,36 +1,37 @@
 import type { Feature } from 'geojson';
 import type { Town } from '../../../../scripts/geonames';
 import type { Bounds } from '../../src/constants/map-tiles';
+import type { Place } from './newer-places';
 
-const LABEL_ZOOMS = [2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];
+const LABEL_ZOOMS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];
 /** Each label gets a square of the screen this wide, in pixels. */
-const LABEL_ROOM = 88;
+const LABEL_ROOM = 72;
 const LABELLED_FROM = 1_000;
 const MAJOR_FROM = 500_000;
 
 /** The share of a country's towns on each side that its first view may leave out, such as remote islands. */
-const OUTLIERS = 0.01;
+const OUTLIERS = 0.02;
 
-function labelSquare({ lat, lng }: Town, zoom: number): string {
+function labelSquare({ lat, lng }: Place, zoom: number): string {
   const squaresAcross = (256 * 2 ** zoom) / LABEL_ROOM;
   const north = Math.asinh(Math.tan((lat * Math.PI) / 180)) / (2 * Math.PI);
   return `${zoom}/${Math.floor((lng / 360) * squaresAcross)}/${Math.floor(north * squaresAcross)}`;
 }
 
+export function deservesLabel(town: Town): boolean {
+  return town.population >= LABELLED_FROM || town.isSeat || town.isNeighbourhood;
+}
+
 /** Labels, each with the zoom from which no bigger town needs its room. Takes towns biggest first. */
-export function townLabels(towns: Town[]): Feature[] {
+export function townLabels(towns: Place[]): Feature[] {
   const taken = new Set<string>();
-  return towns
-    .filter((town) => town.population >= LABELLED_FROM || town.isSeat || town.isNeighbourhood)
-    .flatMap((town): Feature[] => {
-      const zoom = LABEL_ZOOMS.find((candidate) => !taken.has(labelSquare(town, candidate)));
-      if (zoom === undefined) return [];
-      for (const closer of LABEL_ZOOMS) if (closer >= zoom) taken.add(labelSquare(town, closer));
-      const properties = { name: town.name, zoom, ...(town.population >= MAJOR_FROM && { major: true }) };
-      return [
-        { type: 'Feature', properties, geometry: { type: 'Point', coordinates: [town.lng, town.lat] } },
-      ];
-    });
+  return towns.flatMap((town): Feature[] => {
+    const zoom = LABEL_ZOOMS.find((candidate) => !taken.has(labelSquare(town, candidate)));
+    if (zoom === undefined) return [];
+    for (const closer of LABEL_ZOOMS) if (closer >= zoom) taken.add(labelSquare(town, closer));
+    const properties = { name: town.name, zoom, ...(town.population >= MAJOR_FROM && { major: true }) };
+    return [{ type: 'Feature', properties, geometry: { type: 'Point', coordinates: [town.lng, town.lat] } }];
+  });
 }
 
 function range(values: number[]): [number, number] {

@@ -4,10 +4,10 @@ import type { Feature, GeometryCollection, MultiPolygon, Position } from 'geojso
 import type { Town } from '../../../../scripts/geonames';
 
 /** Sizes in degrees under which an island or lake is left out, where no town is near. */
-const SMALLEST_REMOTE_ISLAND = 0.1;
-const SMALLEST_REMOTE_LAKE = 0.4;
+const SMALLEST_REMOTE_ISLAND = 0.15;
+const SMALLEST_REMOTE_LAKE = 0.6;
 /** At the source's resolution, a pond or stream with fewer corners is a meaningless splinter. */
-const FEWEST_CORNERS = 14;
+const FEWEST_CORNERS = 18;
 const NEAR_DEGREES = 0.25;
 
 type Ring = Position[];
