@@ -3,10 +3,12 @@ import type { Town } from '../../../../scripts/geonames';
 import type { Bounds } from '../../src/constants/map-tiles';
 import type { Place } from './newer-places';
 
-const LABEL_ZOOMS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];
+const LABEL_ZOOMS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12, 13];
 /** Each label gets a square of the screen this wide, in pixels. */
 const LABEL_ROOM = 72;
 const LABELLED_FROM = 1_000;
+const SMALL_UNDER = 15_000;
+const FIRST_SMALL_ZOOM = 5;
 const MAJOR_FROM = 500_000;
 
 /** The share of a country's towns on each side that its first view may leave out, such as remote islands. */
@@ -18,15 +20,22 @@ function labelSquare({ lat, lng }: Place, zoom: number): string {
   return `${zoom}/${Math.floor((lng / 360) * squaresAcross)}/${Math.floor(north * squaresAcross)}`;
 }
 
-export function deservesLabel(town: Town): boolean {
-  return town.population >= LABELLED_FROM || town.isSeat || town.isNeighbourhood;
+/** Towns, then neighbourhoods, whose populations are left out: GeoNames gives some their whole city's. */
+export function placesToLabel(towns: Town[]): Place[] {
+  return [
+    ...towns.filter((town) => !town.isNeighbourhood && (town.population >= LABELLED_FROM || town.isSeat)),
+    ...towns.filter((town) => town.isNeighbourhood).map((town) => ({ ...town, population: 0 })),
+  ];
 }
 
 /** Labels, each with the zoom from which no bigger town needs its room. Takes towns biggest first. */
 export function townLabels(towns: Place[]): Feature[] {
   const taken = new Set<string>();
   return towns.flatMap((town): Feature[] => {
-    const zoom = LABEL_ZOOMS.find((candidate) => !taken.has(labelSquare(town, candidate)));
+    const first = town.population < SMALL_UNDER ? FIRST_SMALL_ZOOM : 0;
+    const zoom = LABEL_ZOOMS.find(
+      (candidate) => candidate >= first && !taken.has(labelSquare(town, candidate)),
+    );
     if (zoom === undefined) return [];
     for (const closer of LABEL_ZOOMS) if (closer >= zoom) taken.add(labelSquare(town, closer));
     const properties = { name: town.name, zoom, ...(town.population >= MAJOR_FROM && { major: true }) };
