@@ -53,11 +53,12 @@ export function countrySpellings(code: string): string[] {
   return [...namesIn('en', code), ...namesIn('bn', code), code];
 }
 
-/** The countries with a name, in any language, that holds the typed text. Names that start with it lead. */
+/** The countries with a name, in any language, that holds the typed text. The closest come first. */
 export function findCountries(typed: string, language: string): { code: string; name: string }[] {
   const wanted = fold(typed);
   const closeness = (code: string): number => {
     const spellings = countrySpellings(code).map(fold);
+    if (spellings.includes(wanted)) return 3;
     if (spellings.some((spelling) => spelling.startsWith(wanted))) return 2;
     return spellings.some((spelling) => spelling.includes(wanted)) ? 1 : 0;
   };
