@@ -1,15 +1,16 @@
 import type { GeoPoint } from '@community/domain/core';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, type StyleProp, type ViewStyle } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { toast } from '@/platform/toast';
 import type { MapModalProps } from './MapModal';
 
 type MapModule = typeof import('./MapModal');
+type Props = Omit<MapModalProps, 'onClose'> & { style: StyleProp<ViewStyle> };
 
 /** Opens the map. Its code is fetched on the tap; if that fails, the form around it stays as it is. */
-export function PickOnMapButton({ onConfirm, ...map }: Omit<MapModalProps, 'onClose'>): ReactNode {
+export function PickOnMapButton({ onConfirm, style, ...map }: Props): ReactNode {
   const { t } = useTranslation('map');
   const [loading, setLoading] = useState(false);
   const [opened, setOpened] = useState<MapModule | null>(null);
@@ -30,7 +31,7 @@ export function PickOnMapButton({ onConfirm, ...map }: Omit<MapModalProps, 'onCl
     <>
       <Button
         small
-        grow
+        style={style}
         variant="secondary"
         icon="map-outline"
         label={t('pickOnMap')}

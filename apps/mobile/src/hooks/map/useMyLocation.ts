@@ -1,5 +1,5 @@
 import type { GeoPoint } from '@community/domain/core';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useLocationAccess } from '@/hooks/session/useLocationAccess';
 
 interface MyLocation {
@@ -16,6 +16,11 @@ export function useMyLocation(rounded: boolean, onFound: (point: GeoPoint) => vo
   const access = useLocationAccess();
   const [state, setState] = useState<'idle' | 'locating' | 'failed'>('idle');
   const turn = useRef(0);
+  // A fix can take seconds, in which the form around the button may change.
+  const report = useRef(onFound);
+  useEffect(() => {
+    report.current = onFound;
+  });
 
   const locate = async (): Promise<void> => {
     const mine = ++turn.current;
@@ -23,7 +28,7 @@ export function useMyLocation(rounded: boolean, onFound: (point: GeoPoint) => vo
     const point = await (rounded ? access.locate() : access.locatePlace());
     if (mine !== turn.current) return;
     setState(point ? 'idle' : 'failed');
-    if (point) onFound(point);
+    if (point) report.current(point);
   };
   const cancel = (): void => {
     turn.current += 1;

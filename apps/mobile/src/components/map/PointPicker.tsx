@@ -1,0 +1,93 @@
+import type { GeoPoint } from '@community/domain/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { Column, Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { useMyLocation } from '@/hooks/map/useMyLocation';
+import { usePlaceChange } from '@/hooks/map/usePlaceChange';
+import { useMe } from '@/hooks/session/useMe';
+import { makeStyles } from '@/theme/makeStyles';
+import { PickOnMapButton } from './PickOnMapButton';
+import { PointSummary } from './PointSummary';
+
+interface Props {
+  /** Names the group for screen readers, and titles the map. */
+  label: string;
+  value: GeoPoint | null;
+  onChange(point: GeoPoint | null): void;
+  /** For a home: the point is snapped to the privacy grid before it is given. */
+  rounded?: boolean;
+  /** The map's first view. By default the member's country. */
+  country?: string | null;
+  /** When this changes, the picker offers to clear the point. */
+  city?: string | null;
+}
+
+/** An optional point, from the device's position or the map. */
+export function PointPicker({ label, value, onChange, rounded = false, ...place }: Props): ReactNode {
+  const { t } = useTranslation('map');
+  const styles = useStyles();
+  const me = useMe();
+  const country = place.country || me.country;
+  const placeChange = usePlaceChange(value, country, place.city ?? '');
+  const choose = (point: GeoPoint | null): void => {
+    location.cancel();
+    placeChange.keep();
+    onChange(point);
+  };
+  const location = useMyLocation(rounded, choose);
+
+  return (
+    <Column role="group" aria-label={label} gap="md" style={styles.card}>
+      <PointSummary point={value} rounded={rounded} onClear={() => choose(null)} />
+      {placeChange.changed ? (
+        <>
+          <Text role="alert" color="warning">
+            {t('placeChanged')}
+          </Text>
+          <Row>
+            <Button small grow variant="tinted" label={t('clearPoint')} onPress={() => choose(null)} />
+            <Button small grow variant="secondary" label={t('keepPoint')} onPress={placeChange.keep} />
+          </Row>
+        </>
+      ) : (
+        <Row wrap>
+          <Button
+            small
+            variant="tinted"
+            icon="navigate-outline"
+            label={t('useMyLocation')}
+            loading={location.locating}
+            onPress={location.locate}
+            style={styles.action}
+          />
+          <PickOnMapButton
+            title={label}
+            start={value}
+            country={country}
+            rounded={rounded}
+            onConfirm={choose}
+            style={styles.action}
+          />
+        </Row>
+      )}
+      {location.problem && (
+        <Text role="alert" color="warning">
+          {t(`problem.${location.problem}`)}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, space }) => ({
+  card: {
+    padding: space.md,
+    borderRadius: radius.button,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  action: { flexGrow: 1 },
+}));
