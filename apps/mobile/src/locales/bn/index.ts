@@ -1,4 +1,5 @@
 import 'dayjs/locale/bn';
+import rules from '@community/domain/messages/bn';
 import alerts from './alerts.json';
 import common from './common.json';
 import donor from './donor.json';
@@ -16,6 +17,7 @@ import session from './session.json';
 import trust from './trust.json';
 
 export default {
+  rules,
   alerts,
   common,
   donor,

@@ -1,3 +1,4 @@
+import rules from '@community/domain/messages/en';
 import alerts from './alerts.json';
 import common from './common.json';
 import donor from './donor.json';
@@ -15,6 +16,7 @@ import session from './session.json';
 import trust from './trust.json';
 
 export default {
+  rules,
   alerts,
   common,
   donor,
