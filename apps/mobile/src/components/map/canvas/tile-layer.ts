@@ -16,7 +16,7 @@ export function createTileLayer(readTile: ReadTile): VectorTileLayer {
     const encoded = await readTile({ z, x, y });
     const bytes = strToU8(atob(encoded ?? ''), true);
     tile.setFeatures(
-      format.readFeatures(bytes.buffer, { extent: tile.extent, featureProjection: tile.projection }),
+      format.readFeatures(bytes.buffer, { extent: tile.extent ?? undefined, featureProjection: 'EPSG:3857' }),
     );
   };
   const source = new VectorTileSource({
