@@ -1,0 +1,120 @@
+import { todayIn } from '@community/domain/core';
+import {
+  CONSENT_VERSION,
+  donorDateProblems,
+  languageKey,
+  MIN_REST_DAYS,
+  type DonorChanges,
+  type DonorRegistration,
+  type ListedDonor,
+} from '@community/domain/donors';
+import { phoneProblem } from '@community/domain/phone';
+import { lockMember, saveProfile } from '#modules/members';
+import { cityKeyOf } from '#modules/places';
+import type { Context } from '#platform/context';
+import { found, requireNoProblems } from '#platform/errors';
+import { runHooks } from '#platform/feature';
+import { announceDonor, confirmation } from './changes';
+import { insertDonation } from './donations';
+import { notRegistered } from './own-view';
+import { readPublicDonor } from './public-view';
+
+function withoutRepeats(languages: string[]): string[] {
+  return [...new Map(languages.map((language) => [languageKey(language), language])).values()];
+}
+
+/** Saves the given fields and leaves the rest as they are. A save also confirms that she is still there. */
+export function changeDonor(ctx: Context, memberId: string, changes: DonorChanges): Promise<void> {
+  const { lastDonation, contactPhone, phoneVisible, restDays, languages, ...fields } = changes;
+  return ctx.transaction(async (tx) => {
+    const member = await lockMember(tx, memberId);
+    const saved = await tx.db
+      .selectFrom('donors')
+      .select(['country', 'city'])
+      .where('memberId', '=', memberId)
+      .executeTakeFirst();
+    if (!saved) throw notRegistered();
+    const { country = saved.country, city = saved.city } = changes;
+    requireNoProblems({
+      ...donorDateProblems(changes, todayIn(member.timeZone, tx.clock.now())),
+      contactPhone: phoneProblem(contactPhone, member.country),
+    });
+    await tx.db
+      .updateTable('donors')
+      .set({
+        ...fields,
+        ...confirmation(tx),
+        cityKey: cityKeyOf(country, city),
+        restDays: restDays === null ? MIN_REST_DAYS : restDays,
+        languages: languages === undefined ? undefined : withoutRepeats(languages ?? []),
+      })
+      .where('memberId', '=', memberId)
+      .execute();
+    if (lastDonation) await insertDonation(tx, memberId, lastDonation, 'lastDonation');
+    if (contactPhone !== undefined || phoneVisible !== undefined) {
+      await saveProfile(tx, memberId, { contactPhone, phoneVisible });
+    }
+    await announceDonor(tx, memberId);
+  });
+}
+
+/** Registers her, or registers her afresh. Optional fields that are left out keep their values. */
+export function registerDonor(
+  ctx: Context,
+  memberId: string,
+  registration: DonorRegistration,
+): Promise<void> {
+  const { consent: _consent, ...fields } = registration;
+  return ctx.transaction(async (tx) => {
+    const member = await lockMember(tx, memberId);
+    const { bloodGroup, city, country = member.country, available = true } = fields;
+    const consent = { consentAt: tx.now(), consentVersion: CONSENT_VERSION };
+    await tx.db
+      .insertInto('donors')
+      .values({
+        memberId,
+        bloodGroup,
+        country,
+        city,
+        cityKey: cityKeyOf(country, city),
+        ...consent,
+        ...confirmation(tx),
+      })
+      .onConflict((conflict) => conflict.column('memberId').doUpdateSet(consent))
+      .execute();
+    await changeDonor(tx, memberId, { ...fields, country, available });
+  });
+}
+
+/** Deletes her donor record, history and reminders at once. */
+export function removeDonor(ctx: Context, memberId: string): Promise<void> {
+  return ctx.transaction(async (tx) => {
+    await lockMember(tx, memberId);
+    await tx.db.deleteFrom('donors').where('memberId', '=', memberId).execute();
+    await announceDonor(tx, memberId);
+    await runHooks(tx, (feature) => feature.onDonorLeft?.(tx, memberId));
+  });
+}
+
+class Rehearsal extends Error {
+  constructor(readonly shown: ListedDonor) {
+    super('Rolled back');
+  }
+}
+
+/** What others would see after this registration: it is really made and read back, then rolled back. */
+export function rehearseRegistration(
+  ctx: Context,
+  memberId: string,
+  draft: Omit<DonorRegistration, 'consent'>,
+): Promise<ListedDonor> {
+  return ctx
+    .transaction(async (tx) => {
+      await registerDonor(tx, memberId, { ...draft, consent: true });
+      throw new Rehearsal(found(await readPublicDonor(tx, memberId)));
+    })
+    .catch((error: unknown) => {
+      if (error instanceof Rehearsal) return error.shown;
+      throw error;
+    });
+}

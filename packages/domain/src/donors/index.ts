@@ -1,0 +1,5 @@
+export * from './freshness';
+export * from './input';
+export * from './languages';
+export * from './replies';
+export * from './status';
