@@ -14,6 +14,7 @@ import {
   type CalendarDate,
   type Problems,
 } from '../core';
+import { educationInput } from '../members';
 import { rule, type MessageKey } from '../messages';
 import { MAX_REST_DAYS, MIN_REST_DAYS } from './status';
 
@@ -53,6 +54,9 @@ export type DonorChanges = z.output<typeof donorChanges>;
 
 /** The body of `PUT /me/donor`. */
 export const donorRegistration = donorFields.extend({
+  /** From an invitation. It is added to her education, unless it is there already. */
+  institute: optional(educationInput.shape.institute),
+  batchYear: educationInput.shape.batchYear,
   consent: z.boolean({ error: rule('donors.consent') }).refine(Boolean, { error: rule('donors.consent') }),
 });
 export type DonorRegistration = z.output<typeof donorRegistration>;

@@ -50,3 +50,11 @@ export function languageName(written: string): string {
   const code = CODES.get(fold(written));
   return (code && NAMES[code]?.[0]) ?? written;
 }
+
+/** The own names of the known languages that start with what was typed, in any of their names. */
+export function findLanguages(typed: string): string[] {
+  const start = fold(typed);
+  return Object.values(NAMES)
+    .filter((names) => names.some((name) => fold(name).startsWith(start)))
+    .map(([own]) => own);
+}

@@ -47,6 +47,8 @@ export const ownDonor = sharedDetails.extend({
   pausedUntil: z.string().nullable(),
   confirmedAt: z.string(),
   confirmationDue: z.boolean(),
+  /** Her profile's city has changed since she chose her donor city, and is another place. */
+  profileMoved: z.boolean(),
   consentAt: z.string(),
   consentVersion: z.number(),
 });

@@ -23,6 +23,14 @@ export function restedOn({
   return lastDonation && addDays(lastDonation, Math.max(restDays, MIN_REST_DAYS));
 }
 
+/** Whether her rest is still running, whatever her status. */
+export function isResting(
+  donor: Pick<Availability, 'lastDonation' | 'restDays'>,
+  today: CalendarDate,
+): boolean {
+  return (restedOn(donor) ?? today) > today;
+}
+
 /** The first day on which neither a rest nor a pause holds her back; null if she has neither. */
 export function eligibleFrom(donor: Availability): CalendarDate | null {
   const [rested, resumed] = [restedOn(donor), donor.pausedUntil && addDays(donor.pausedUntil, 1)];

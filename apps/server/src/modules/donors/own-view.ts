@@ -15,6 +15,7 @@ export async function readDonor(ctx: Context, memberId: string): Promise<OwnDono
     .selectAll('donors')
     .select((eb) => [
       'members.timeZone',
+      'members.cityKey as memberCityKey',
       eb
         .selectFrom('donations')
         .select(eb.fn.countAll<number>().as('count'))
@@ -35,6 +36,7 @@ export async function readDonor(ctx: Context, memberId: string): Promise<OwnDono
     today,
     eligibleFrom: eligibleFrom(donor),
     donationCount: row.donationCount ?? 0,
+    profileMoved: ![row.cityKey, row.profileCityKey].includes(row.memberCityKey),
     confirmationDue: status === 'ready' && confirmationDueAt(row.confirmedAt) <= ctx.now(),
   };
 }

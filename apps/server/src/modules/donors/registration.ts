@@ -1,4 +1,5 @@
-import { todayIn } from '@community/domain/core';
+import { randomUUID } from 'node:crypto';
+import { fold, todayIn } from '@community/domain/core';
 import {
   CONSENT_VERSION,
   donorDateProblems,
@@ -8,8 +9,9 @@ import {
   type DonorRegistration,
   type ListedDonor,
 } from '@community/domain/donors';
+import type { EducationInput } from '@community/domain/members';
 import { phoneProblem } from '@community/domain/phone';
-import { lockMember, saveProfile } from '#modules/members';
+import { addEntries, lockMember, readEntries, saveProfile } from '#modules/members';
 import { cityKeyOf } from '#modules/places';
 import type { Context } from '#platform/context';
 import { found, requireNoProblems } from '#platform/errors';
@@ -45,6 +47,7 @@ export function changeDonor(ctx: Context, memberId: string, changes: DonorChange
         ...fields,
         ...confirmation(tx),
         cityKey: cityKeyOf(country, city),
+        profileCityKey: changes.city && member.cityKey,
         restDays: restDays === null ? MIN_REST_DAYS : restDays,
         languages: languages === undefined ? undefined : withoutRepeats(languages ?? []),
       })
@@ -58,13 +61,19 @@ export function changeDonor(ctx: Context, memberId: string, changes: DonorChange
   });
 }
 
+async function addInstitute(tx: Context, memberId: string, entry: EducationInput): Promise<void> {
+  const { education } = await readEntries(tx, memberId);
+  if (education.some(({ institute }) => fold(institute) === fold(entry.institute))) return;
+  await addEntries(tx, memberId, 'education', [{ ...entry, id: randomUUID() }]);
+}
+
 /** Registers her, or registers her afresh. Optional fields that are left out keep their values. */
 export function registerDonor(
   ctx: Context,
   memberId: string,
   registration: DonorRegistration,
 ): Promise<void> {
-  const { consent: _consent, ...fields } = registration;
+  const { consent: _consent, institute, batchYear, ...fields } = registration;
   return ctx.transaction(async (tx) => {
     const member = await lockMember(tx, memberId);
     const { bloodGroup, city, country = member.country, available = true } = fields;
@@ -83,6 +92,7 @@ export function registerDonor(
       .onConflict((conflict) => conflict.column('memberId').doUpdateSet(consent))
       .execute();
     await changeDonor(tx, memberId, { ...fields, country, available });
+    if (institute) await addInstitute(tx, memberId, { institute, batchYear });
   });
 }
 

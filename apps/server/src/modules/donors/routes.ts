@@ -1,4 +1,4 @@
-import { idParams, pageOf, pageQuery } from '@community/domain/core';
+import { idParams, pageOf, pageQuery, todayIn } from '@community/domain/core';
 import {
   donation,
   donationInput,
@@ -102,6 +102,12 @@ function historyRoutes(api: Api, ctx: Context): void {
       },
     },
     async ({ viewer, body }, reply) => reply.code(201).send(await addDonation(ctx, viewer.id, body.date)),
+  );
+  api.post(
+    '/me/donations/today',
+    { schema: { summary: 'Record a donation on this day of my own calendar', response: { 201: donation } } },
+    async ({ viewer }, reply) =>
+      reply.code(201).send(await addDonation(ctx, viewer.id, todayIn(viewer.timeZone, ctx.clock.now()))),
   );
   api.patch(
     '/me/donations/:id',

@@ -10,6 +10,8 @@ interface DonorsTable {
   country: string;
   city: string;
   cityKey: string;
+  /** Her profile's city when she last chose this one. */
+  profileCityKey: Generated<string>;
   /** Rounded to the grid. */
   geo: GeoPoint | null;
   area: string | null;
@@ -50,6 +52,7 @@ export const migrations = {
       country text not null,
       city text not null,
       city_key text not null,
+      profile_city_key text not null default '',
       geo jsonb,
       area text,
       languages text[] not null default '{}',
