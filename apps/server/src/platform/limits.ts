@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@community/domain/core';
+import ipaddr from 'ipaddr.js';
 import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Context } from './context';
@@ -19,6 +20,13 @@ export interface Limit {
 export interface Caller {
   viewer: { id: string };
   ip: string;
+}
+
+/** What counts as one caller's address. An IPv6 subscriber holds a whole /64. */
+export function networkOf(ip: string): string {
+  if (!ip.includes(':') || !ipaddr.isValid(ip)) return ip;
+  const address = ipaddr.process(ip);
+  return address instanceof ipaddr.IPv6 ? `${address.parts.slice(0, 4).join('.')}/64` : address.toString();
 }
 
 interface Lease {
@@ -76,5 +84,5 @@ async function spendOn(ctx: Context, limit: Limit, subject: string, max: number)
 /** Counts one use, or refuses with a 429. In a transaction that then fails, the use is given back. */
 export async function spend(ctx: Context, limit: Limit, caller: Caller): Promise<void> {
   if (limit.perAccount) await spendOn(ctx, limit, caller.viewer.id, limit.perAccount);
-  if (limit.perAddress) await spendOn(ctx, limit, caller.ip, limit.perAddress);
+  if (limit.perAddress) await spendOn(ctx, limit, networkOf(caller.ip), limit.perAddress);
 }

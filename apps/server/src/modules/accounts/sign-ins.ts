@@ -1,65 +1,116 @@
-import { hash, randomBytes, randomUUID } from 'node:crypto';
-import { MINUTE_MS } from '@community/domain/core';
-import { LRUCache } from 'lru-cache';
+import { randomUUID } from 'node:crypto';
+import { DAY_MS, MINUTE_MS } from '@community/domain/core';
 import type { Context } from '#platform/context';
-import type { Authenticate, Viewer } from '#platform/viewer';
+import { signInRoom } from '#platform/realtime';
+import { digest, fromNow, newSecret } from './secrets';
 
-const ACCESS_TOKEN_LIFE_MS = 15 * MINUTE_MS;
-/** Bounds how long a server that missed a signal goes on trusting a token. */
-const CACHE_LIFE_MS = 10_000;
+export const ACCESS_TOKEN_LIFE_MS = 15 * MINUTE_MS;
+/** Each refresh renews it. A donor may not open the app between two donations. */
+export const REFRESH_TOKEN_LIFE_MS = 180 * DAY_MS;
+/** A rotated token works this much longer, for a reply that was lost or a second browser tab. */
+const GRACE_MS = MINUTE_MS;
+/** How long a rotated token is kept, so that its reuse is noticed. */
+const ROTATED_KEPT_MS = 30 * DAY_MS;
 
-type Holder = Viewer & { expiresAt: string };
-
-/** Signs a member in without a password, for tests, the demo and benchmarks. */
-export async function openSignIn(ctx: Context, memberId: string): Promise<{ accessToken: string }> {
-  const [signInId, accessToken] = [randomUUID(), randomBytes(32).toString('base64url')];
-  const expiresAt = new Date(ctx.clock.now().getTime() + ACCESS_TOKEN_LIFE_MS).toISOString();
-  await ctx.db.insertInto('signIns').values({ id: signInId, memberId, createdAt: ctx.now() }).execute();
-  await ctx.db
-    .insertInto('accessTokens')
-    .values({ hash: hash('sha256', accessToken), signInId, expiresAt })
-    .execute();
-  return { accessToken };
+export interface TokenPair {
+  accessToken: string;
+  refreshToken: string;
 }
 
-function findHolder(ctx: Context, accessToken: string): Promise<Holder | undefined> {
-  return ctx.db
-    .selectFrom('accessTokens as token')
-    .innerJoin('signIns', 'signIns.id', 'token.signInId')
-    .innerJoin('members', 'members.id', 'signIns.memberId')
-    .select([
-      'members.id',
-      'signInId',
-      'expiresAt',
-      'onboarded',
-      'moderator',
-      'country',
-      'city',
-      'cityKey',
-      'timeZone',
-      'geo',
-    ])
-    .where('token.hash', '=', hash('sha256', accessToken))
-    .where('members.status', '=', 'active')
-    .where('members.suspended', '=', false)
+export interface SignIn {
+  memberId: string;
+  signInId: string;
+}
+
+export async function issueTokens(ctx: Context, signInId: string): Promise<TokenPair> {
+  const [accessToken, refreshToken] = [newSecret(), newSecret()];
+  await ctx.db
+    .insertInto('accessTokens')
+    .values({ hash: digest(accessToken), signInId, expiresAt: fromNow(ctx, ACCESS_TOKEN_LIFE_MS) })
+    .execute();
+  await ctx.db
+    .insertInto('refreshTokens')
+    .values({ hash: digest(refreshToken), signInId, expiresAt: fromNow(ctx, REFRESH_TOKEN_LIFE_MS) })
+    .execute();
+  return { accessToken, refreshToken };
+}
+
+/** Signs a member in. The caller has checked who she is, or is a test, the demo or a benchmark. */
+export async function openSignIn(ctx: Context, memberId: string): Promise<TokenPair> {
+  const id = randomUUID();
+  await ctx.db.insertInto('signIns').values({ id, memberId, createdAt: ctx.now() }).execute();
+  return issueTokens(ctx, id);
+}
+
+/** Ends a member's sign-ins, with their tokens and sockets: all of them, `only` one, or all `except` one. */
+export async function endSignIns(
+  ctx: Context,
+  memberId: string,
+  { only, except }: { only?: string; except?: string } = {},
+): Promise<void> {
+  let query = ctx.db.deleteFrom('signIns').where('memberId', '=', memberId);
+  if (only) query = query.where('id', '=', only);
+  else await ctx.db.deleteFrom('authorizationCodes').where('memberId', '=', memberId).execute();
+  if (except) query = query.where('id', '<>', except);
+  const ended = await query.returning('id').execute();
+  ctx.afterCommit(() => {
+    ctx.realtime.signal('memberChanged', memberId);
+    for (const { id } of ended) ctx.realtime.disconnect(signInRoom(id));
+  });
+}
+
+/** Finds a refresh token's sign-in and holds it until commit, so that its refreshes take turns. */
+export function lockSignIn(tx: Context, refreshToken: string): Promise<SignIn | undefined> {
+  return tx.db
+    .selectFrom('signIns')
+    .innerJoin('refreshTokens as token', 'token.signInId', 'signIns.id')
+    .select(['memberId', 'signInId'])
+    .where('token.hash', '=', digest(refreshToken))
+    .where('token.expiresAt', '>', tx.now())
+    .forUpdate('signIns')
     .executeTakeFirst();
 }
 
-export function createAuthenticator(ctx: Context): Authenticate {
-  const holders = new LRUCache<string, Holder>({ max: 5000, ttl: CACHE_LIFE_MS });
-  let changes = 0;
-  ctx.realtime.onSignal('memberChanged', (memberId) => {
-    changes += 1;
-    for (const [token, holder] of [...holders]) if (holder.id === memberId) holders.delete(token);
-  });
-  const load = async (token: string): Promise<Holder | undefined> => {
-    const before = changes;
-    const holder = await findHolder(ctx, token);
-    if (holder && changes === before) holders.set(token, holder);
-    return holder;
-  };
-  return async (token) => {
-    const holder = holders.get(token) ?? (await load(token));
-    return holder && holder.expiresAt > ctx.now() ? holder : null;
-  };
+/** Uses a refresh token up. False if it was used before its grace period: a copy exists, so the sign-in ends. */
+export async function rotate(
+  tx: Context,
+  { memberId, signInId }: SignIn,
+  refreshToken: string,
+): Promise<boolean> {
+  const { rotatedAt } = await tx.db
+    .selectFrom('refreshTokens')
+    .select('rotatedAt')
+    .where('hash', '=', digest(refreshToken))
+    .executeTakeFirstOrThrow();
+  if (rotatedAt) {
+    const inGrace = rotatedAt > fromNow(tx, -GRACE_MS);
+    if (!inGrace) await endSignIns(tx, memberId, { only: signInId });
+    return inGrace;
+  }
+  // Tokens issued during a grace period retire with this one, so a sign-in never forks.
+  await tx.db
+    .updateTable('refreshTokens')
+    .set({ rotatedAt: tx.now(), expiresAt: fromNow(tx, ROTATED_KEPT_MS) })
+    .where('signInId', '=', signInId)
+    .where('rotatedAt', 'is', null)
+    .execute();
+  return true;
+}
+
+/** Deletes what has expired. A sign-in goes with its newest refresh token. */
+export async function sweepExpired(ctx: Context): Promise<void> {
+  const abandoned = ctx.db
+    .selectFrom('refreshTokens')
+    .select('signInId')
+    .where('expiresAt', '<', ctx.now())
+    .where('rotatedAt', 'is', null);
+  await ctx.db.deleteFrom('signIns').where('id', 'in', abandoned).execute();
+  for (const table of [
+    'accessTokens',
+    'refreshTokens',
+    'authorizationCodes',
+    'resetLinks',
+    'guesses',
+  ] as const)
+    await ctx.db.deleteFrom(table).where('expiresAt', '<', ctx.now()).execute();
 }
