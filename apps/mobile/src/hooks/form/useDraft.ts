@@ -1,0 +1,98 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import uuid from 'react-native-uuid';
+import { accountStorage } from '@/store/account-storage';
+import { differences } from './changes';
+
+interface StoredDraft {
+  idempotencyKey: string;
+  /** Only what the member changed, so that a stale draft never undoes a later save. */
+  changes: FieldValues;
+}
+
+export interface Draft {
+  status: 'reading' | 'fresh' | 'restored';
+  /** The values as last saved, which changes are measured from. */
+  baseline: () => FieldValues;
+  /** Stores the draft, and gives the key under which to send it. */
+  keep: () => Promise<string>;
+  renewKey: () => void;
+  /** Forgets the draft once these values are saved. */
+  settle: (saved: FieldValues) => void;
+  discard: () => void;
+}
+
+/** A full or broken disk costs the draft, and must not stop the form. */
+const ignore = (): null => null;
+
+/** Keeps a form's changes and idempotency key in the account's storage. Without a name, in memory only. */
+export function useDraft<In extends FieldValues, Out>(
+  form: UseFormReturn<In, unknown, Out>,
+  name: string | undefined,
+): Draft {
+  const slot = name && `draft:${name}`;
+  const [status, setStatus] = useState<Draft['status']>(slot ? 'reading' : 'fresh');
+  const [first] = useState(() => ({ values: copyOf(form.getValues()), key: uuid.v4() }));
+  const baseline = useRef<FieldValues>(first.values);
+  const key = useRef(first.key);
+
+  const keep = async (): Promise<string> => {
+    const draft: StoredDraft = {
+      idempotencyKey: key.current,
+      changes: differences(form.getValues(), baseline.current),
+    };
+    if (slot) await accountStorage.setItem(slot, JSON.stringify(draft)).catch(ignore);
+    return draft.idempotencyKey;
+  };
+  const forget = (): void => {
+    key.current = uuid.v4();
+    setStatus('fresh');
+    if (slot) void accountStorage.removeItem(slot).catch(ignore);
+  };
+
+  const restore = useEffectEvent((draft: StoredDraft | null) => {
+    const changes = differences(draft?.changes ?? {}, baseline.current);
+    const changed = Object.keys(changes).length > 0;
+    if (draft) key.current = draft.idempotencyKey;
+    if (changed) form.reset({ ...form.getValues(), ...changes }, { keepDefaultValues: true });
+    setStatus(changed ? 'restored' : 'fresh');
+  });
+  useEffect(() => {
+    if (slot)
+      void readDraft(slot)
+        .catch(ignore)
+        .then((draft) => restore(draft));
+  }, [slot]);
+
+  const { watch } = form;
+  const reading = status === 'reading';
+  const onChange = useEffectEvent(() => void keep());
+  useEffect(() => (reading ? undefined : watch(() => onChange()).unsubscribe), [watch, reading]);
+
+  return {
+    status,
+    baseline: () => baseline.current,
+    keep,
+    renewKey: () => {
+      key.current = uuid.v4();
+      void keep();
+    },
+    settle: (saved) => {
+      baseline.current = saved;
+      forget();
+    },
+    discard: () => {
+      form.reset(baseline.current as In);
+      forget();
+    },
+  };
+}
+
+async function readDraft(slot: string): Promise<StoredDraft | null> {
+  return JSON.parse((await accountStorage.getItem(slot)) ?? 'null');
+}
+
+/** react-hook-form changes nested values in place. */
+export function copyOf<T extends FieldValues>(values: T): T {
+  return JSON.parse(JSON.stringify(values));
+}
