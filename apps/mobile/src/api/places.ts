@@ -1,7 +1,5 @@
-import type { CitySuggestionQuery, CitySuggestions } from '@community/domain/places';
+import type { CitySuggestions } from '@community/domain/places';
 import { api } from './client';
 
-export const fetchCitySuggestions = (
-  params: CitySuggestionQuery,
-  signal: AbortSignal,
-): Promise<CitySuggestions> => api.get('/places/cities', { params, signal });
+export const fetchCityNames = async (country: string, q: string): Promise<string[]> =>
+  (await api.get<CitySuggestions>('/places/cities', { params: { country, q } })).items;

@@ -57,6 +57,7 @@ export function countrySpellings(code: string): string[] {
 export function findCountries(typed: string, language: string): { code: string; name: string }[] {
   const wanted = fold(typed);
   const closeness = (code: string): number => {
+    if (!wanted) return 1;
     const spellings = countrySpellings(code).map(fold);
     if (spellings.includes(wanted)) return 3;
     if (spellings.some((spelling) => spelling.startsWith(wanted))) return 2;

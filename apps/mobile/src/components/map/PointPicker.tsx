@@ -1,13 +1,14 @@
 import type { GeoPoint } from '@community/domain/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useMyLocation } from '@/hooks/map/useMyLocation';
 import { usePlaceChange } from '@/hooks/map/usePlaceChange';
 import { useMe } from '@/hooks/session/useMe';
-import { makeStyles } from '@/theme/makeStyles';
 import { PickOnMapButton } from './PickOnMapButton';
 import { PointSummary } from './PointSummary';
 
@@ -27,7 +28,6 @@ interface Props {
 /** An optional point, from the device's position or the map. */
 export function PointPicker({ label, value, onChange, rounded = false, ...place }: Props): ReactNode {
   const { t } = useTranslation('map');
-  const styles = useStyles();
   const me = useMe();
   const country = place.country || me.country;
   const placeChange = usePlaceChange(value, country, place.city ?? '');
@@ -39,55 +39,48 @@ export function PointPicker({ label, value, onChange, rounded = false, ...place 
   const location = useMyLocation(rounded, choose);
 
   return (
-    <Column role="group" aria-label={label} gap="md" style={styles.card}>
-      <PointSummary point={value} rounded={rounded} onClear={() => choose(null)} />
-      {placeChange.changed ? (
-        <>
-          <Text role="alert" color="warning">
-            {t('placeChanged')}
-          </Text>
-          <Row>
-            <Button small grow variant="tinted" label={t('clearPoint')} onPress={() => choose(null)} />
-            <Button small grow variant="secondary" label={t('keepPoint')} onPress={placeChange.keep} />
+    <Card>
+      <Column role="group" aria-label={label} gap="md">
+        <PointSummary point={value} rounded={rounded} onClear={() => choose(null)} />
+        {placeChange.changed ? (
+          <>
+            <Text role="alert" color="warning">
+              {t('placeChanged')}
+            </Text>
+            <Row>
+              <Button small grow variant="tinted" label={t('clearPoint')} onPress={() => choose(null)} />
+              <Button small grow variant="secondary" label={t('keepPoint')} onPress={placeChange.keep} />
+            </Row>
+          </>
+        ) : (
+          <Row wrap>
+            <Button
+              small
+              variant="tinted"
+              icon="navigate-outline"
+              label={t('useMyLocation')}
+              loading={location.locating}
+              onPress={location.locate}
+              style={styles.action}
+            />
+            <PickOnMapButton
+              title={label}
+              start={value}
+              country={country}
+              rounded={rounded}
+              onConfirm={choose}
+              style={styles.action}
+            />
           </Row>
-        </>
-      ) : (
-        <Row wrap>
-          <Button
-            small
-            variant="tinted"
-            icon="navigate-outline"
-            label={t('useMyLocation')}
-            loading={location.locating}
-            onPress={location.locate}
-            style={styles.action}
-          />
-          <PickOnMapButton
-            title={label}
-            start={value}
-            country={country}
-            rounded={rounded}
-            onConfirm={choose}
-            style={styles.action}
-          />
-        </Row>
-      )}
-      {location.problem && (
-        <Text role="alert" color="warning">
-          {t(`problem.${location.problem}`)}
-        </Text>
-      )}
-    </Column>
+        )}
+        {location.problem && (
+          <Text role="alert" color="warning">
+            {t(`problem.${location.problem}`)}
+          </Text>
+        )}
+      </Column>
+    </Card>
   );
 }
 
-const useStyles = makeStyles(({ colors, radius, space }) => ({
-  card: {
-    padding: space.md,
-    borderRadius: radius.button,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-  },
-  action: { flexGrow: 1 },
-}));
+const styles = StyleSheet.create({ action: { flexGrow: 1 } });

@@ -66,20 +66,17 @@ describe('city keys', () => {
 });
 
 describe('city suggestions', () => {
-  const names = (country: string, typed: string): string[] =>
-    suggestCities(country, typed).map(({ name }) => name);
-
   it('lists the biggest first', () => {
-    expect(names('BD', '').slice(0, 3)).toEqual(['Dhaka', 'Chattogram', 'Khulna']);
-    expect(names('BD', 'ra').slice(0, 2)).toEqual(['Rangpur', 'Rajshahi']);
+    expect(suggestCities('BD', '').slice(0, 3)).toEqual(['Dhaka', 'Chattogram', 'Khulna']);
+    expect(suggestCities('BD', 'ra').slice(0, 2)).toEqual(['Rangpur', 'Rajshahi']);
   });
 
   it('answers in the script that was typed', () => {
-    expect(suggestCities('BD', 'চট্ট')).toEqual([{ name: 'চট্টগ্রাম', alsoKnownAs: 'Chattogram' }]);
+    expect(suggestCities('BD', 'চট্ট')).toEqual(['চট্টগ্রাম']);
   });
 
   it('offers the current name for an old one', () => {
-    expect(suggestCities('BD', 'chitta')).toEqual([{ name: 'Chattogram', alsoKnownAs: 'Chittagong' }]);
+    expect(suggestCities('BD', 'chitta')).toEqual(['Chattogram']);
   });
 
   it('offers only names that lead to different cities', () => {
@@ -88,7 +85,7 @@ describe('city suggestions', () => {
         fc.constantFrom('BD', 'IN', 'DE'),
         fc.stringMatching(/^[a-zকচমद]{1,3}$/),
         (country, typed) => {
-          const offered = names(country, typed);
+          const offered = suggestCities(country, typed);
           expect(new Set(offered.map((name) => cityKeyOf(country, name))).size).toBe(offered.length);
         },
       ),

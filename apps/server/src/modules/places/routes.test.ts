@@ -10,7 +10,7 @@ const cities = (country: string, q: string): string =>
 
 it('suggests cities to a member who has not finished onboarding, and never a point', async () => {
   expect(await ok(newcomer.get(cities('bd', 'বগু')))).toEqual({
-    items: [{ name: 'বগুড়া', alsoKnownAs: 'Bogura' }],
+    items: ['বগুড়া'],
   });
 });
 

@@ -1,4 +1,3 @@
-import type { CitySuggestion } from '@community/domain/places';
 import { findCity } from './city-key';
 import { type City, gazetteerOf, nameKey } from './gazetteer';
 
@@ -9,13 +8,12 @@ const LATIN = /^[\p{Script=Latin}\P{L}]*$/u;
 const LATIN_ALTERNATES_FROM = 4;
 
 /** A city is offered under its usual name, or in the member's script when she types in another. */
-function toSuggestion(city: City, written: string): CitySuggestion {
-  if (!LATIN.test(written)) return { name: written, alsoKnownAs: city.name };
-  return { name: city.name, alsoKnownAs: written === city.name ? null : written };
+function nameToOffer(city: City, written: string): string {
+  return LATIN.test(written) ? city.name : written;
 }
 
 /** Cities with a name that starts with the typed text: an exact match first, then the biggest. */
-export function suggestCities(country: string, typed: string): CitySuggestion[] {
+export function suggestCities(country: string, typed: string): string[] {
   const prefix = nameKey(typed);
   const ownNamesOnly = prefix.length < LATIN_ALTERNATES_FROM && LATIN.test(prefix);
   const matches = new Map<City, string>();
@@ -28,5 +26,5 @@ export function suggestCities(country: string, typed: string): CitySuggestion[] 
   return [...matches]
     .sort(([a], [b]) => Number(b === exact) - Number(a === exact) || a.rank - b.rank)
     .slice(0, MOST_SUGGESTIONS)
-    .map(([city, written]) => toSuggestion(city, written));
+    .map(([city, written]) => nameToOffer(city, written));
 }
