@@ -2,7 +2,7 @@
 
 import type { GeoPoint } from '@community/domain/core';
 import type { DOMProps } from 'expo/dom';
-import { type KeyboardEvent, type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { type KeyboardEvent, type ReactNode, useEffect, useRef, useState } from 'react';
 import { createPortal } from 'react-dom';
 import type { Bounds } from '@/constants/map-tiles';
 import type { ReadTile } from '@/hooks/map/useTiles';
@@ -32,15 +32,13 @@ export default function MapCanvas(props: Props): ReactNode {
   const map = useRef<PointMap>(null);
   // OpenLayers moves this element into its own tree, so React reaches it through a portal.
   const [pin] = useState(() => document.createElement('div'));
+  // Props cross into a web view as fresh copies on every render, so the map is built from the first ones.
+  const [first] = useState(props);
 
-  const open = useEffectEvent((element: HTMLElement) => {
-    const { start, bounds, rounded, readTile, onPick } = props;
-    return new PointMap({ target: element, pin, start, bounds, rounded, readTile, onPick });
-  });
   useEffect(() => {
-    map.current = target.current && open(target.current);
+    map.current = target.current && new PointMap({ ...first, target: target.current, pin });
     return () => map.current?.close();
-  }, []);
+  }, [first, pin]);
   useEffect(() => map.current?.paint(palette), [palette]);
   useEffect(() => {
     if (attempt > 0) map.current?.reloadTiles();
