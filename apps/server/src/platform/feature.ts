@@ -38,6 +38,8 @@ interface MemberHooks {
   onMemberChanged(tx: Context, memberId: string): Promise<void>;
   /** She asked for deletion or was suspended: close her open posts with notices, and correct counts. */
   onMemberWithdrawn(tx: Context, memberId: string): Promise<void>;
+  /** Her row is about to be deleted: erase what no foreign key reaches, such as files. It may be repeated. */
+  onMemberPurged(tx: Context, memberId: string): Promise<void>;
   onBlocked(tx: Context, blockerId: string, blockedId: string): Promise<void>;
   onAlertsSeen(tx: Context, alerts: { kind: AlertKind; targetId: string }[]): Promise<void>;
 }
