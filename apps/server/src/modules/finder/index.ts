@@ -1,6 +1,25 @@
-import type { Context } from '#platform/context';
 import type { Feature } from '#platform/feature';
+import { dropOldMarks } from './call-marks';
+import { refreshListing } from './listings';
+import { routes } from './routes';
+import { donorSearch } from './search';
+import { migrations } from './tables';
 
-export async function refreshDonorListing(_tx: Context, _memberId: string): Promise<void> {}
+export { listDonors } from './listings';
+export { findRecipients, pageDonorsFor, type Need } from './needs';
 
-export const finderFeature: Feature = {};
+export const finderFeature: Feature = {
+  migrations,
+  routes,
+  search: [donorSearch],
+  sweep: dropOldMarks,
+  onMemberChanged: refreshListing,
+  onDonorChanged: refreshListing,
+  exportMember: async ({ db }, memberId) => ({
+    callMarks: await db
+      .selectFrom('callMarks')
+      .select(['donorId', 'mark', 'markedAt'])
+      .where('memberId', '=', memberId)
+      .execute(),
+  }),
+};

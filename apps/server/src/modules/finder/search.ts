@@ -1,0 +1,102 @@
+import { distanceKm, HOUR_MS } from '@community/domain/core';
+import {
+  donorFilters,
+  donorItem,
+  MAX_COUNTED,
+  waysToWiden,
+  widen,
+  type DonorFilters,
+  type DonorItem,
+  type WiderSearches,
+} from '@community/domain/finder';
+import { circleOf, type Circle } from '@community/domain/search';
+import { showDonor } from '#modules/donors';
+import { cityKeyOf } from '#modules/places';
+import type { Context } from '#platform/context';
+import type { SearchSource } from '#platform/feature';
+import type { Limit } from '#platform/limits';
+import type { Keyed, Window } from '#platform/paging';
+import type { Viewer } from '#platform/viewer';
+import { donorKey, matchCards, matchIds, type Criteria, type DonorKey } from './matching';
+import { detailsQuery } from './terms';
+import { readOwnTies, sharedTies, type CodedTie } from './ties';
+
+/** Well above a night of searching, and a campus's worth of it, yet too few to copy the register. */
+export const DONOR_PAGES: Limit = {
+  name: 'donorPages',
+  windowMs: HOUR_MS,
+  perAccount: 1000,
+  perAddress: 20_000,
+  lease: 20,
+};
+
+/** The city that was named or, around a point near her home, the searcher's own. */
+function cityOf(viewer: Viewer, { city, country }: DonorFilters, circle: Circle | null): string | null {
+  if (city) return cityKeyOf(country ?? viewer.country, city);
+  const atHome = circle && viewer.geo && distanceKm(viewer.geo, circle.centre) <= circle.radiusKm;
+  return atHome ? viewer.cityKey : null;
+}
+
+function criteriaOf(viewer: Viewer, filters: DonorFilters, ownTies: CodedTie[]): Criteria {
+  const circle = circleOf(filters);
+  const ownCodes = filters.inCommon ? ownTies.map(({ code }) => code) : [];
+  return {
+    memberId: viewer.id,
+    patient: filters.forPatient,
+    bloodGroup: filters.bloodGroup,
+    circle,
+    cityKey: cityOf(viewer, filters, circle),
+    details: detailsQuery(filters, ownCodes, filters.city ? null : filters.country),
+    includeUnavailable: filters.includeUnavailable,
+    // Everyone has everything in common with herself.
+    except: filters.inCommon ? [viewer.id] : undefined,
+  };
+}
+
+/** A window of donors as the viewer sees them. */
+export async function readDonorItems(
+  ctx: Context,
+  viewer: Viewer,
+  criteria: Criteria,
+  window: Window<DonorKey>,
+): Promise<Keyed<DonorItem, DonorKey>[]> {
+  const ownTies = await readOwnTies(ctx, viewer);
+  const rows = await matchCards(ctx, criteria, window);
+  return rows.map(({ metres, staleness, facts, ties, ready }) => ({
+    item: Object.assign(showDonor(ctx, facts), {
+      type: 'donors' as const,
+      ready,
+      inCommon: facts.id === viewer.id ? [] : sharedTies(ownTies, ties),
+    }),
+    key: [metres, staleness, facts.id],
+  }));
+}
+
+export const donorSearch: SearchSource<DonorFilters, DonorKey, DonorItem> = {
+  type: 'donors',
+  filters: donorFilters,
+  item: donorItem,
+  key: donorKey,
+  limit: DONOR_PAGES,
+  async find(ctx, viewer, filters, window) {
+    return readDonorItems(ctx, viewer, criteriaOf(viewer, filters, await readOwnTies(ctx, viewer)), window);
+  },
+};
+
+/** How many donors each way of loosening a search would find. Ways that find nobody new are left out. */
+export async function countWider(
+  ctx: Context,
+  viewer: Viewer,
+  filters: DonorFilters,
+): Promise<WiderSearches> {
+  const ownTies = await readOwnTies(ctx, viewer);
+  const countWith = async (changes: DonorFilters): Promise<number> =>
+    (await matchIds(ctx, criteriaOf(viewer, { ...filters, ...changes }, ownTies), MAX_COUNTED + 1)).length;
+  const found = await countWith({});
+  const items: WiderSearches['items'] = [];
+  for (const way of waysToWiden(filters)) {
+    const count = await countWith(widen(filters, way, viewer.country));
+    if (count > found) items.push({ way, count });
+  }
+  return { items };
+}

@@ -1,0 +1,152 @@
+import type { BloodGroup } from '@community/domain/blood';
+import { EARTH_RADIUS_KM } from '@community/domain/core';
+import { sql, type CompiledQuery, type RawBuilder } from 'kysely';
+import { notBlocked } from '#modules/members';
+import { runPrepared } from '#platform/database/prepared';
+import type { Db } from '#platform/database/tables';
+import { givesTo } from './tables';
+
+/** All that changes a statement's text. */
+export interface Shape {
+  /** `cityOnly` is a city's donors who have no point. */
+  scope: 'circle' | 'cityOnly' | 'city' | 'anywhere';
+  /** `walk` reads donors in order, `lookUp` finds them by their terms and sorts, and `probe` tries a short walk. */
+  method: 'walk' | 'lookUp' | 'probe';
+  patient: BloodGroup;
+  size: number;
+  /** The optional conditions in use. */
+  uses: (keyof typeof CONDITIONS)[];
+  withCards: boolean;
+}
+
+const SLOT_TYPES = {
+  memberId: 'uuid',
+  ownerId: 'uuid',
+  now: 'timestamptz',
+  bloodGroup: 'text',
+  except: 'uuid[]',
+  exact: 'tsquery',
+  rough: 'tsquery',
+  cityKey: 'text',
+  centre: 'cube',
+  chord: 'float8',
+  afterMetres: 'int',
+  afterStaleness: 'smallint',
+  afterId: 'uuid',
+};
+type Slot = keyof typeof SLOT_TYPES;
+export type Values = Partial<Record<Slot, unknown>>;
+
+/** A probe gives up after this many donors for each one wanted. Below that density the index is quicker. */
+const PROBE_DEPTH = 60;
+
+/** A parameter. The subquery hides its value from the planner, which then keeps one plan for the statement. */
+const slot = (name: Slot): RawBuilder<unknown> => sql`(select ${name}::${sql.raw(SLOT_TYPES[name])})`;
+
+const CONDITIONS = {
+  ready: sql`ready_at <= ${slot('now')}`,
+  bloodGroup: sql`blood_group = ${slot('bloodGroup')}`,
+  wantsAlerts: sql`wants_alerts`,
+  except: sql`member_id <> all (${'except'}::uuid[])`,
+  owner: notBlocked('ownerId' satisfies Slot, 'member_id'),
+  // Written as a function, the match cannot draw the planner away from the ordered indexes.
+  details: sql`ts_match_vq(terms, ${slot('exact')})`,
+};
+
+const CHORD = sql`(point <-> ${slot('centre')})`;
+/** Whole metres, so that places which are equally far compare as equal. */
+const METRES = sql`round(${sql.lit(2000 * EARTH_RADIUS_KM)} * asin(least(1, ${CHORD} / 2)))::int`;
+const NO_METRES = sql`null::int`;
+
+const WITHIN = {
+  circle: sql`${CHORD} <= ${slot('chord')}`,
+  cityOnly: sql`spot = ${slot('cityKey')}`,
+  city: sql`city_key = ${slot('cityKey')}`,
+  anywhere: sql`true`,
+};
+
+function wanted({ patient, uses }: Shape): RawBuilder<unknown> {
+  const always = [sql.raw(givesTo(patient)), notBlocked('memberId' satisfies Slot, 'member_id')];
+  return sql.join([...always, ...uses.map((name) => CONDITIONS[name])], sql` and `);
+}
+
+function columnsOf({ withCards }: Shape): RawBuilder<unknown> {
+  const card = sql`, facts, ties, coalesce(ready_at <= ${slot('now')}, false) as ready`;
+  return sql`staleness, member_id ${withCards ? card : sql``}`;
+}
+
+/** The donors after the cursor, nearest cell first and at most `size` from each. It is read only as far as needed. */
+function stream(shape: Shape, columns: RawBuilder<unknown>, where: RawBuilder<unknown>): RawBuilder<unknown> {
+  const inOrder = (
+    place: RawBuilder<unknown>,
+    afterStaleness: RawBuilder<unknown>,
+  ): RawBuilder<unknown> => sql`
+    select ${columns} from donor_listings
+    where ${place} and (staleness, member_id) > (${afterStaleness}, ${slot('afterId')}) and ${where}
+    order by staleness, member_id limit ${sql.lit(shape.size)}`;
+  if (shape.scope !== 'circle')
+    return sql`select ${NO_METRES} as metres, * from (${inOrder(WITHIN[shape.scope], slot('afterStaleness'))}) donor`;
+  const resumeAt = sql`case when cell.metres = ${slot('afterMetres')} then ${slot('afterStaleness')} else '-32768' end`;
+  // The box ends the index scan. A limit that is unknown, though it is none, asks for the plan that starts soonest.
+  return sql`
+    select cell.metres, donor.* from (
+      select spot, ${METRES} as metres from donor_cells
+      where point <@ (select cube_enlarge(${'centre'}::cube, ${'chord'}::float8, 3)) and ${WITHIN.circle}
+      order by ${CHORD} limit (select null::int)
+    ) cell cross join lateral (${inOrder(sql`spot = cell.spot`, resumeAt)}) donor
+    where cell.metres >= ${slot('afterMetres')}`;
+}
+
+/** Reads on until the distance exceeds that of the last donor wanted, so that equally far cells merge by freshness. */
+function walk(shape: Shape): RawBuilder<unknown> {
+  const donors = stream(shape, columnsOf(shape), wanted(shape));
+  if (shape.scope !== 'circle') return sql`${donors} order by staleness, member_id`;
+  return sql`
+    with walk as materialized (select row_number() over () as step, * from (${donors}) donors)
+    select metres, staleness, member_id ${shape.withCards ? sql`, facts, ties, ready` : sql``} from (
+      select * from walk limit (
+        select step from walk where metres > (select metres from walk offset ${sql.lit(shape.size - 1)} limit 1) limit 1)
+    ) nearest
+    order by metres, staleness, member_id limit ${sql.lit(shape.size)}`;
+}
+
+/** Gives one row, with the distance of the last donor wanted, if a short walk finds enough. */
+function probe(shape: Shape): RawBuilder<unknown> {
+  const size = shape.size * PROBE_DEPTH;
+  const donors = stream({ ...shape, size }, sql`${wanted(shape)} as hit`, sql.raw(givesTo(shape.patient)));
+  return sql`
+    select metres from (${donors} limit ${sql.lit(size)}) tried where hit offset ${sql.lit(shape.size - 1)} limit 1`;
+}
+
+/** `offset 0` keeps the other conditions away from the scan, which leaves it only the index on terms. */
+function lookUp(shape: Shape): RawBuilder<unknown> {
+  const inCircle = shape.scope === 'circle';
+  const place = sql`${inCircle ? METRES : sql`${slot('afterMetres')}`}, staleness, member_id`;
+  return sql`
+    select ${inCircle ? METRES : NO_METRES} as metres, ${columnsOf(shape)}
+    from (select * from donor_listings where terms @@ ${slot('rough')} offset 0) candidate
+    where ${WITHIN[shape.scope]} and ${wanted(shape)}
+      and (${place}) > (${slot('afterMetres')}, ${slot('afterStaleness')}, ${slot('afterId')})
+    order by metres, staleness, member_id limit ${sql.lit(shape.size)}`;
+}
+
+type Statement = Pick<CompiledQuery, 'sql'> & { slots: Slot[] };
+
+/** Sends each value once, however often the text uses it. */
+function withSharedSlots({ sql: text, parameters }: CompiledQuery): Statement {
+  const slots = [...new Set(parameters)] as Slot[];
+  const renumber = (_: string, number: string): string =>
+    `$${slots.indexOf(parameters[Number(number) - 1] as Slot) + 1}`;
+  return { sql: text.replace(/\$(\d+)/g, renumber), slots };
+}
+
+const METHODS = { walk, probe, lookUp };
+const statements = new Map<string, Statement>();
+
+/** Runs the statement of this shape, which is built only once. */
+export function runShape<Row>(db: Db, shape: Shape, values: Values): Promise<Row[]> {
+  const name = `${shape.scope} ${shape.method} ${shape.patient} ${shape.size} ${shape.withCards} ${shape.uses.join()}`;
+  const statement = statements.get(name) ?? withSharedSlots(METHODS[shape.method](shape).compile(db));
+  statements.set(name, statement);
+  return runPrepared(db, { sql: statement.sql, parameters: statement.slots.map((slot) => values[slot]) });
+}

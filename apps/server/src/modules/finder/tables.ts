@@ -1,0 +1,79 @@
+import { BLOOD_GROUPS, donorGroupsFor, type BloodGroup } from '@community/domain/blood';
+import type { CallMark } from '@community/domain/finder';
+import type { DonorFacts } from '#modules/donors';
+import { sqlMigration } from '#platform/sql-migration';
+
+/** All that a search needs of one listed donor, copied from her member, donor, education and work rows. */
+export interface Listing {
+  memberId: string;
+  bloodGroup: BloodGroup;
+  /** Her grid cell, or her city's key when she has no point. */
+  spot: string;
+  /** Her rounded point on the unit sphere. */
+  point: string | null;
+  cityKey: string;
+  /** Minus the month of her last confirmation, so that the whole order ascends. */
+  staleness: number;
+  readyAt: string | null;
+  wantsAlerts: boolean;
+  facts: DonorFacts;
+  /** The codes of her institutes, batches and workplaces. */
+  ties: string;
+  terms: string;
+}
+
+declare module '#platform/database/tables' {
+  interface Tables {
+    donorListings: Listing;
+    /** Every grid cell that has held a donor. It names nobody, so it is never pruned. */
+    donorCells: { spot: string; point: string };
+    callMarks: { memberId: string; donorId: string; mark: CallMark; markedAt: string };
+  }
+}
+
+/** The condition of a patient's partial indexes. A query repeats it as literals in order to use them. */
+export function givesTo(patient: BloodGroup): string {
+  return patient === 'AB+' ? 'true' : `blood_group in ('${donorGroupsFor(patient).join("', '")}')`;
+}
+
+const indexesFor = (patients: readonly BloodGroup[], columns: string): string =>
+  patients
+    .map((patient) => `create index on donor_listings (${columns}) where ${givesTo(patient)};`)
+    .join('\n');
+
+/** Everyone, and the Rh-negative, who are too few to find by passing over the rest. */
+const ALL_AND_RARE = ['AB+', 'AB-'] as const;
+
+export const migrations = {
+  '0012-finder': sqlMigration(`
+    create extension if not exists cube;
+    create table donor_listings (
+      member_id uuid primary key references donors on delete cascade,
+      ready_at timestamptz,
+      staleness smallint not null,
+      wants_alerts boolean not null,
+      blood_group text collate "C" not null,
+      spot text collate "C" not null,
+      city_key text collate "C" not null,
+      point cube,
+      ties text not null,
+      facts json not null,
+      terms tsvector not null
+    );
+    ${indexesFor(BLOOD_GROUPS, 'spot, staleness, member_id')}
+    ${indexesFor(ALL_AND_RARE, 'city_key, staleness, member_id')}
+    ${indexesFor(ALL_AND_RARE, 'staleness, member_id')}
+    create index on donor_listings using gin (terms) with (gin_pending_list_limit = 512);
+    create table donor_cells (spot text collate "C" primary key, point cube not null);
+    create index on donor_cells using gist (point);
+    create table call_marks (
+      member_id uuid not null references members on delete cascade,
+      donor_id uuid not null references donors on delete cascade,
+      mark text not null,
+      marked_at timestamptz not null,
+      primary key (member_id, donor_id)
+    );
+    create index on call_marks (donor_id);
+    create index on call_marks (marked_at);
+  `),
+};

@@ -1,0 +1,132 @@
+// A listing's `terms` is one tsvector. Each word carries its field's letter, and the words of one
+// entry share a position, so `<0>` asks for an institute and a batch year in the same entry.
+import { hash } from 'node:crypto';
+import { languageKey } from '@community/domain/donors';
+import type { DonorFilters } from '@community/domain/finder';
+import { wordsOf } from '@community/domain/search';
+import type { DonorFacts } from '#modules/donors';
+import { tileOf } from './sphere';
+
+const FIELDS = { name: 'n', area: 'a', profession: 'p', institute: 'i', workplace: 'w', other: 'o' } as const;
+type Field = keyof typeof FIELDS;
+
+/** Each word's start is stored too: the index looks that up at once, where a prefix would make it scan. */
+const STEM_LENGTH = 4;
+const MAX_TYPED_WORDS = 12;
+const LINKING_WORDS = new Set(['of', 'and', 'the', 'for', 'de']);
+/** No listing has this term. */
+const NOBODY = 'x';
+
+export interface Background {
+  education: { institute: string; batchYear: number | null }[];
+  work: { company: string }[];
+}
+
+/** A condition on terms. `exact` decides; `rough` is a wider one that the index answers quickly. */
+export interface TermQuery {
+  exact: string;
+  rough: string;
+}
+
+/** A short term for a value that must match whole. Like a word, it needs no escaping. */
+export function codeOf(kind: string, value: string | number): string {
+  return `_${hash('sha1', `${kind} ${value}`, 'base64url').slice(0, 11)}`;
+}
+
+const stemOf = (word: string): string => [...word].slice(0, STEM_LENGTH).join('');
+
+function wordTerms(field: Field, text: string | null): string[] {
+  return wordsOf(text ?? '').flatMap((word) => [FIELDS[field] + word, FIELDS[field] + stemOf(word)]);
+}
+
+/** "BUET" for "Bangladesh University of Engineering and Technology". */
+function initialsOf(name: string): string {
+  const words = wordsOf(name).filter((word) => /^[a-z]/.test(word) && !LINKING_WORDS.has(word));
+  return words.length > 1 ? words.map((word) => word[0]).join('') : '';
+}
+
+/** The `terms` of a donor, from what others may see of her. */
+export function termsOf(donor: DonorFacts, { education, work }: Background, codes: string[]): string {
+  const entries = [
+    [
+      ...codes,
+      codeOf('group', donor.bloodGroup),
+      codeOf('country', donor.country),
+      ...(donor.geo ? [codeOf('tile', tileOf(donor.geo))] : []),
+      ...(donor.hasPhone ? [codeOf('phone', '')] : []),
+      ...donor.languages.map((language) => codeOf('language', languageKey(language))),
+      ...wordTerms('name', donor.displayName),
+      ...wordTerms('area', donor.area),
+      ...wordTerms('profession', donor.profession),
+      ...wordTerms('other', `${donor.city} ${donor.note ?? ''}`),
+    ],
+    ...education.map(({ institute, batchYear }) => [
+      ...wordTerms('institute', `${institute} ${initialsOf(institute)}`),
+      ...(batchYear ? [codeOf('batchYear', batchYear)] : []),
+    ]),
+    ...work.map(({ company }) => wordTerms('workplace', company)),
+  ];
+  return entries.flatMap((terms, at) => terms.map((term) => `'${term}':${at + 1}`)).join(' ');
+}
+
+function joined(parts: TermQuery[], exactOperator: string, roughOperator = exactOperator): TermQuery {
+  if (parts.length === 0) return { exact: NOBODY, rough: NOBODY };
+  return {
+    exact: `(${parts.map(({ exact }) => exact).join(` ${exactOperator} `)})`,
+    rough: `(${parts.map(({ rough }) => rough).join(` ${roughOperator} `)})`,
+  };
+}
+
+const whole = (term: string): TermQuery => ({ exact: `'${term}'`, rough: `'${term}'` });
+const inOneEntry = (parts: TermQuery[]): TermQuery => joined(parts, '<0>', '&');
+
+export const anyCode = (codes: string[]): TermQuery => joined(codes.map(whole), '|');
+
+/** A word of the field that starts with the typed one. A single letter must match whole. */
+function startingWith(field: Field, word: string): TermQuery {
+  const [term, length] = [FIELDS[field] + word, [...word].length];
+  if (length === 1) return whole(term);
+  const exact = `'${term}':*`;
+  return { exact, rough: length < STEM_LENGTH ? exact : `'${FIELDS[field]}${stemOf(word)}'` };
+}
+
+const typedWords = (typed: string): string[] => wordsOf(typed).slice(0, MAX_TYPED_WORDS);
+
+function inField(field: Field, typed: string): TermQuery {
+  return inOneEntry(typedWords(typed).map((word) => startingWith(field, word)));
+}
+
+function inAnyField(typed: string): TermQuery {
+  const fields = Object.keys(FIELDS) as Field[];
+  const anywhere = (word: string): TermQuery =>
+    joined(
+      fields.map((field) => startingWith(field, word)),
+      '|',
+    );
+  return joined(typedWords(typed).map(anywhere), '&');
+}
+
+/** The condition for a search's shared-detail filters; null when it has none. */
+export function detailsQuery(
+  filters: DonorFilters,
+  ownCodes: string[],
+  country?: string | null,
+): TermQuery | null {
+  const { q, institute, batchYear, profession, workplace, area, language, hasPhone, inCommon } = filters;
+  const studied = [
+    ...(institute ? [inField('institute', institute)] : []),
+    ...(batchYear ? [whole(codeOf('batchYear', batchYear))] : []),
+  ];
+  const parts = [
+    q && inAnyField(q),
+    studied.length > 0 && inOneEntry(studied),
+    profession && inField('profession', profession),
+    workplace && inField('workplace', workplace),
+    area && inField('area', area),
+    language && whole(codeOf('language', languageKey(language))),
+    hasPhone && whole(codeOf('phone', '')),
+    inCommon && anyCode(ownCodes),
+    country && whole(codeOf('country', country)),
+  ].filter((part): part is TermQuery => Boolean(part));
+  return parts.length > 0 ? joined(parts, '&') : null;
+}

@@ -1,0 +1,3 @@
+export * from './call-marks';
+export * from './search';
+export * from './widening';
