@@ -1,0 +1,44 @@
+import { optional, pageOf } from '@community/domain/core';
+import { SEARCH_TYPES, sharedFilters, withWholePoint } from '@community/domain/search';
+import { z } from 'zod';
+import type { Context } from '#platform/context';
+import { found } from '#platform/errors';
+import type { SearchSource } from '#platform/feature';
+import type { Api } from '#platform/http/api';
+import { spend } from '#platform/limits';
+import { readPage } from '#platform/paging';
+import { findMixed, mixedKeyOf } from './mixed';
+
+export function routes(api: Api, ctx: Context): void {
+  const sources: SearchSource[] = ctx.features.flatMap((feature) => feature.search ?? []);
+  const inAll = sources.filter(({ type }) => type !== 'seekers');
+  const mixedKey = mixedKeyOf(inAll);
+  const everyFilter: typeof sharedFilters.shape = Object.assign(
+    {},
+    ...sources.map(({ filters }) => filters.shape),
+  );
+  const querystring = withWholePoint(z.object({ ...everyFilter, type: optional(z.enum(SEARCH_TYPES)) }));
+  const item = z.discriminatedUnion('type', sources.map((source) => source.item) as [z.ZodObject]);
+
+  api.get(
+    '/search',
+    {
+      schema: {
+        summary: 'Search one type of result, or all',
+        querystring,
+        response: { 200: pageOf(item as z.ZodType) },
+      },
+    },
+    async (request) => {
+      const { viewer, query } = request;
+      const type = query.type ?? 'all';
+      if (type === 'all') {
+        for (const { limit } of inAll) if (limit) await spend(ctx, limit, request);
+        return readPage(query, mixedKey, (window) => findMixed(ctx, viewer, inAll, query, window));
+      }
+      const source = found(sources.find((one) => one.type === type));
+      if (source.limit) await spend(ctx, source.limit, request);
+      return readPage(query, source.key, (window) => source.find(ctx, viewer, query, window));
+    },
+  );
+}
