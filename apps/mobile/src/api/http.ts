@@ -1,6 +1,6 @@
 import axios, { isAxiosError, isCancel, type AxiosRequestConfig, type AxiosResponse } from 'axios';
-import i18next from 'i18next';
 
+import { i18n } from '@/config/i18n';
 import { serverUrl } from '@/config/server';
 
 import { ApiError } from './errors';
@@ -39,12 +39,12 @@ interface ErrorBody {
 function toApiError(response: AxiosResponse<ErrorBody | null> | undefined): ApiError {
   const status = response?.status ?? 0;
   if (status < 400 || status >= 500) {
-    const message = i18next.t('session:errors.unreachable');
+    const message = i18n.t('session:errors.unreachable');
     return new ApiError({ kind: 'unreachable', status, code: 'unreachable', message });
   }
   const {
     code = 'refused',
-    message = i18next.t('session:errors.refused'),
+    message = i18n.t('session:errors.refused'),
     fields,
   } = response?.data?.error ?? {};
   return new ApiError({ kind: 'refused', status, code, message, fields });
@@ -53,7 +53,7 @@ function toApiError(response: AxiosResponse<ErrorBody | null> | undefined): ApiE
 /** Makes one call and returns its body, or throws an `ApiError`. */
 export async function send<T>(config: AxiosRequestConfig): Promise<T> {
   try {
-    const headers = { 'Accept-Language': i18next.language, ...config.headers };
+    const headers = { 'Accept-Language': i18n.language, ...config.headers };
     return (await http.request<T>({ ...config, headers })).data;
   } catch (cause) {
     if (isCancel(cause) || !isAxiosError<ErrorBody>(cause)) throw cause;

@@ -1,5 +1,4 @@
-import i18next from 'i18next';
-
+import { i18n } from '@/config/i18n';
 import { CLIENT_ID } from '@/constants/sign-in';
 import { refreshTokenStore } from '@/platform/refresh-token';
 
@@ -29,7 +28,7 @@ export function signedOut(): ApiError {
     kind: 'refused',
     status: 401,
     code: 'signedOut',
-    message: i18next.t('session:expired'),
+    message: i18n.t('session:expired'),
   });
 }
 
