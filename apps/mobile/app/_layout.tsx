@@ -4,6 +4,11 @@ import type { ComponentProps, ReactNode } from 'react';
 import { AppProviders } from '@/components/shell/AppProviders';
 import { Guard } from '@/components/shell/Guard';
 import { useAppStart } from '@/hooks/session/useAppStart';
+import { startCrashReports } from '@/platform/crash-reports';
+
+export { ErrorBoundary } from '@/components/trust/ErrorBoundary';
+
+startCrashReports();
 
 const OPTIONS = { headerShown: false, animation: 'fade' } as const;
 

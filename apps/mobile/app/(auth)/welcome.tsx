@@ -11,7 +11,7 @@ import { Pitch } from '@/components/welcome/Pitch';
 import { SmallPrint } from '@/components/welcome/SmallPrint';
 import { useWelcome } from '@/hooks/session/useSignIn';
 
-export default function WelcomeScreen(): ReactNode {
+export default function FrontDoor(): ReactNode {
   const { t } = useTranslation('session');
   const { open, opening, online, notice } = useWelcome();
   return (

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AuthRequest, makeRedirectUri } from 'expo-auth-session';
 
+import { i18n } from '@/config/i18n';
 import { serverUrl } from '@/config/server';
 import { CLIENT_ID } from '@/constants/sign-in';
 import { showSignInPage } from '@/platform/sign-in-page';
@@ -18,7 +19,11 @@ let latest: { code?: string; finished: Promise<void> } | undefined;
 /** Sends the member to the server's sign-in or sign-up page, with a new PKCE challenge. */
 export async function beginSignIn(page: SignInPage): Promise<void> {
   const redirectUri = makeRedirectUri({ native: 'communitynetwork://auth', path: 'auth' });
-  const request = new AuthRequest({ clientId: CLIENT_ID, redirectUri });
+  const request = new AuthRequest({
+    clientId: CLIENT_ID,
+    redirectUri,
+    extraParams: { ui_locales: i18n.language },
+  });
   const url = await request.makeAuthUrlAsync({ authorizationEndpoint: serverUrl(`/api/auth/${page}`) });
   const { state, codeVerifier } = request;
   await AsyncStorage.setItem(ATTEMPT_KEY, JSON.stringify({ state, codeVerifier, redirectUri }));

@@ -9,7 +9,7 @@ import { useSession } from '@/store/session';
 
 import { useOnline } from './useOnline';
 
-interface WelcomeScreen {
+interface SignInChoices {
   open(page: SignInPage): void;
   /** The page that is being opened. */
   opening?: SignInPage;
@@ -18,7 +18,7 @@ interface WelcomeScreen {
   notice?: { text: string; tone: 'red' | 'warning' | 'info' };
 }
 
-export function useWelcome(): WelcomeScreen {
+export function useWelcome(): SignInChoices {
   const { t } = useTranslation('session');
   const { failed } = useLocalSearchParams<{ failed?: string }>();
   const { mutate, isPending, isError, variables } = useMutation({ mutationFn: beginSignIn });
@@ -26,7 +26,7 @@ export function useWelcome(): WelcomeScreen {
   const expired = useSession((session) => session.expired);
   const link = usePendingLink();
 
-  function notice(): WelcomeScreen['notice'] {
+  function notice(): SignInChoices['notice'] {
     if (!online) return { text: t('welcome.offline'), tone: 'warning' };
     // Browsers withhold the hash function that PKCE needs from pages served over plain HTTP.
     if (isError && globalThis.isSecureContext === false) return { text: t('errors.insecure'), tone: 'red' };
