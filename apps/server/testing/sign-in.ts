@@ -5,6 +5,7 @@ const REDIRECT = 'communitynetwork://auth';
 
 /** One trip through the sign-in pages, as the app makes it. */
 export interface SignInFlow {
+  pathOf(page: string): string;
   show(page: string): Promise<Reply>;
   submit(page: string, fields: Record<string, string>): Promise<Reply>;
   /** Trades the code in a page's redirect for tokens. */
@@ -31,9 +32,11 @@ export function startSignIn(client: Client, overrides: Record<string, string> = 
     ...overrides,
   };
   const query = new URLSearchParams(params);
+  const pathOf = (page: string): string => `/auth/${page}?${query}`;
   return {
-    show: (page) => client.get(`/auth/${page}?${query}`),
-    submit: (page, fields) => client.post(`/auth/${page}?${query}`, new URLSearchParams(fields)),
+    pathOf,
+    show: (page) => client.get(pathOf(page)),
+    submit: (page, fields) => client.post(pathOf(page), new URLSearchParams(fields)),
     exchange: (redirect, fields) =>
       callTokenEndpoint(client, {
         grant_type: 'authorization_code',

@@ -35,8 +35,11 @@ export const reviewCase = z.object({
   targetType,
   targetId: z.string(),
   ownerName: z.string(),
+  /** The wording when it was first reported. */
   title: z.string(),
   text: z.string(),
+  editedTo: z.string().nullable(),
+  deleted: z.boolean(),
   hidden: z.boolean(),
   reportCount: z.int(),
   /** The newest few. Moderators are not told who reported. */

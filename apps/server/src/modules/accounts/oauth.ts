@@ -82,7 +82,8 @@ function createOAuth(ctx: Context): OAuth2Server {
     },
   };
   return new OAuth2Server({
-    model,
+    // Only `authenticate` reads access tokens, and the server has its own authenticator.
+    model: { ...model, getAccessToken: async () => false },
     requirePKCE: true,
     allowEmptyState: true,
     requireClientAuthentication: { authorization_code: false, refresh_token: false },

@@ -1,3 +1,8 @@
 import type { Feature } from '#platform/feature';
+import { purgeDue } from './deletion';
+import { routes } from './routes';
+import { migrations } from './tables';
 
-export const deletionFeature: Feature = {};
+export { reapplyDeletions, requestDeletion } from './deletion';
+
+export const deletionFeature: Feature = { migrations, routes, sweep: purgeDue };

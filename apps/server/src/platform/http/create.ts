@@ -11,6 +11,7 @@ import { addGuards } from './guards';
 import { serveHealth } from './health';
 import { serveOpenApi } from './openapi';
 import { useZodSchemas } from './schemas';
+import { serveSite } from './site';
 
 /** Routes that take files state their own. */
 const MAX_BODY_BYTES = 256 * 1024;
@@ -39,6 +40,7 @@ async function serveApi(api: Api, ctx: Context, authenticate: Authenticate): Pro
   await api.register(compress, { encodings: ['gzip'], globalDecompression: false });
   await serveOpenApi(api);
   serveHealth(api, ctx);
+  serveSite(api, ctx);
   // A scope for each module, so that its parsers and hooks stay its own.
   for (const feature of ctx.features) await api.register(async (scope) => feature.routes?.(scope, ctx));
 }

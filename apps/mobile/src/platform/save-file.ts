@@ -1,0 +1,15 @@
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+export interface TextFile {
+  name: string;
+  text: string;
+  mimeType: string;
+}
+
+/** Hands a file to the system's share sheet, from which it can be saved or sent. */
+export async function saveFile({ name, text, mimeType }: TextFile): Promise<void> {
+  const file = new File(Paths.cache, name);
+  file.write(text);
+  await shareAsync(file.uri, { mimeType });
+}
