@@ -1,5 +1,5 @@
-import bengali from 'i18n-iso-countries/langs/bn.json';
-import english from 'i18n-iso-countries/langs/en.json';
+import bengali from 'i18n-iso-countries/langs/bn.json' with { type: 'json' };
+import english from 'i18n-iso-countries/langs/en.json' with { type: 'json' };
 import { COUNTRY_CODES, fold } from '../core';
 
 type NamesByCode = Record<string, string | string[] | undefined>;

@@ -1,6 +1,6 @@
 import { inflateSync } from 'node:zlib';
 import { fold } from '@community/domain/core';
-import packedNames from './generated/city-names.json';
+import packedNames from './generated/city-names.json' with { type: 'json' };
 import { OVERLAY } from './overlay';
 
 export interface City {

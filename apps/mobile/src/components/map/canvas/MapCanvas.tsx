@@ -41,7 +41,7 @@ export default function MapCanvas(props: Props): ReactNode {
   }, [first, pin]);
   useEffect(() => map.current?.paint(palette), [palette]);
   useEffect(() => {
-    if (attempt > 0) map.current?.reloadTiles();
+    if (attempt > 0) map.current?.loadTiles();
   }, [attempt]);
 
   const dropOnEnter = ({ key }: KeyboardEvent): void => {

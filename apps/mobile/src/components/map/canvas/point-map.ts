@@ -5,6 +5,7 @@ import Feature from 'ol/Feature';
 import { fromExtent } from 'ol/geom/Polygon';
 import { defaults as defaultInteractions } from 'ol/interaction/defaults';
 import VectorLayer from 'ol/layer/Vector';
+import VectorTileLayer from 'ol/layer/VectorTile';
 import OlMap from 'ol/Map';
 import Overlay from 'ol/Overlay';
 import { fromLonLat, toLonLat, transformExtent } from 'ol/proj';
@@ -13,11 +14,11 @@ import View from 'ol/View';
 import { type Bounds, MAP_BOUNDS } from '@/constants/map-tiles';
 import type { ReadTile } from '@/hooks/map/useTiles';
 import type { MapPalette } from './palette';
-import { createTileLayer } from './tile-layer';
+import { createTileSource } from './tile-source';
 import { cellStyle, tileStyle } from './tile-style';
 
 /** A town fills the screen at this zoom. */
-const CLOSE_ZOOM = 11;
+const CLOSE_ZOOM = 10.6;
 const CLOSEST_ZOOM = 14;
 /** A finger covers a whole district from far out, so each tap there also moves this much closer. */
 const TAP_ZOOM_STEP = 2;
@@ -52,12 +53,12 @@ export class PointMap {
     enableRotation: false,
   });
   private readonly cell = new Feature();
-  private readonly tiles;
+  private readonly tiles = new VectorTileLayer({ declutter: true });
   private readonly pin: Overlay;
 
   constructor(private readonly options: PointMapOptions) {
     const { target, start, bounds } = options;
-    this.tiles = createTileLayer(options.readTile);
+    this.loadTiles();
     this.pin = new Overlay({ element: options.pin, positioning: 'bottom-center' });
     this.map = new OlMap({
       target,
@@ -110,8 +111,9 @@ export class PointMap {
     this.view.animate({ zoom, anchor, duration });
   }
 
-  reloadTiles(): void {
-    this.tiles.getSource()?.refresh();
+  /** Starts with a new source, because one that is only refreshed keeps its failed tiles. */
+  loadTiles(): void {
+    this.tiles.setSource(createTileSource(this.options.readTile));
   }
 
   close(): void {

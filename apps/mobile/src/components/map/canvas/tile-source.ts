@@ -1,6 +1,5 @@
 import { strToU8 } from 'fflate';
 import MVT from 'ol/format/MVT';
-import VectorTileLayer from 'ol/layer/VectorTile';
 import type RenderFeature from 'ol/render/Feature';
 import VectorTileSource from 'ol/source/VectorTile';
 import TileState from 'ol/TileState';
@@ -8,8 +7,8 @@ import type VectorTile from 'ol/VectorTile';
 import { LAST_TILE_ZOOM } from '@/constants/map-tiles';
 import type { ReadTile } from '@/hooks/map/useTiles';
 
-/** A layer with no tile address: it asks the app for each tile, and the app reads its bundled packs. */
-export function createTileLayer(readTile: ReadTile): VectorTileLayer {
+/** A source with no tile address: it asks the app for each tile, and the app reads its bundled packs. */
+export function createTileSource(readTile: ReadTile): VectorTileSource {
   const format = new MVT();
   const load = async (tile: VectorTile<RenderFeature>): Promise<void> => {
     const [z = 0, x = 0, y = 0] = tile.getTileCoord();
@@ -19,7 +18,7 @@ export function createTileLayer(readTile: ReadTile): VectorTileLayer {
       format.readFeatures(bytes.buffer, { extent: tile.extent ?? undefined, featureProjection: 'EPSG:3857' }),
     );
   };
-  const source = new VectorTileSource({
+  return new VectorTileSource({
     format,
     maxZoom: LAST_TILE_ZOOM,
     tileUrlFunction: String,
@@ -28,5 +27,4 @@ export function createTileLayer(readTile: ReadTile): VectorTileLayer {
       vectorTile.setLoader(() => void load(vectorTile).catch(() => tile.setState(TileState.ERROR)));
     },
   });
-  return new VectorTileLayer({ source, declutter: true });
 }
