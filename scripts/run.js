@@ -58,7 +58,7 @@ const TASKS = {
   start: { builds: ['server', 'compressed'], program: SERVER, args: ['serve'] },
   server: { builds: ['server'], program: SERVER, args: ['serve'] },
   admin: { builds: ['server'], program: SERVER },
-  demo: { builds: ['city-names', 'compressed'], program: 'apps/server/src/demo/main.ts' },
+  demo: { builds: ['city-names', 'compressed'], program: 'apps/server/src/demo/index.ts' },
   dev: { builds: ['city-names', 'tiles'], program: 'scripts/dev.ts' },
   bench: { builds: ['server'], program: 'bench/run.ts' },
   build: { builds: [], program: 'scripts/build.ts' },

@@ -1,6 +1,6 @@
-import { join } from 'node:path';
+import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
 
-export const inRoot = (...parts: string[]): string => join(ROOT, ...parts);
+export const inRoot = (...parts: string[]): string => resolve(ROOT, ...parts);

@@ -25,18 +25,21 @@ export const TARGETS: Record<TargetName, Target> = {
   'city-names': {
     label: 'the table of city names',
     needs: [],
-    sources: ['apps/server/scripts', 'packages/domain/src/core', 'packages/domain/src/places'],
+    sources: ['apps/server/scripts', 'scripts/geonames.ts'],
     output: 'apps/server/src/modules/places/generated/city-names.json',
     make: () => runQuietly({ run: ['tsx', 'apps/server/scripts/build-city-names.ts'] }),
   },
   tiles: {
     label: 'the map tiles',
     needs: [],
-    sources: ['apps/mobile/scripts'],
-    output: 'apps/mobile/scripts',
-    make: async () =>
-      existsSync(inRoot('apps/mobile/scripts/build-tiles.ts')) &&
-      runQuietly({ run: ['tsx', 'apps/mobile/scripts/build-tiles.ts'] }),
+    sources: [
+      'apps/mobile/scripts',
+      'apps/mobile/src/constants/map-tiles.ts',
+      'scripts/geonames.ts',
+      ...(process.env.MAP_EXTRA_GEOJSON ? [process.env.MAP_EXTRA_GEOJSON] : []),
+    ],
+    output: 'apps/mobile/src/generated/map/index.ts',
+    make: () => runQuietly({ run: ['tsx', 'apps/mobile/scripts/build-tiles.ts'] }),
   },
   server: {
     label: 'the server',

@@ -5,6 +5,7 @@ import { systemClock, type Clock } from '#platform/clock';
 import { createContext, type Context } from '#platform/context';
 import type { Database } from '#platform/database/open';
 import { createHttp } from '#platform/http/create';
+import { serveWebBuild } from '#platform/http/web-build';
 import { createLog } from '#platform/log';
 import { createRealtime } from '#platform/realtime';
 import type { Settings } from '#platform/settings';
@@ -49,6 +50,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
 
   const authenticate = createAuthenticator(ctx);
   const app = await createHttp(ctx, authenticate);
+  if (options.webDir) await serveWebBuild(app, options.webDir);
   acceptSockets(ctx, authenticate);
   realtime.io.attach(app.server);
   // Closing the transport, not the socket, makes clients reconnect by themselves.

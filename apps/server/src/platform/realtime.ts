@@ -3,6 +3,7 @@ import { createAdapter } from '@socket.io/postgres-adapter';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import { Server } from 'socket.io';
+import { asRelayPool } from './database/relay';
 
 /** Messages between the servers that share a database. Modules add their own by augmenting this. */
 export interface Signals {
@@ -32,7 +33,9 @@ export function createRealtime(pool: Pool | null, log: Logger): Realtime {
   const io = new Server({ serveClient: false, maxHttpBufferSize: MAX_FRAME_BYTES });
   const signals = new EventEmitter();
   if (pool)
-    io.adapter(createAdapter(pool, { errorHandler: (err) => log.warn({ err }, 'Socket relay failed') }));
+    io.adapter(
+      createAdapter(asRelayPool(pool), { errorHandler: (err) => log.warn({ err }, 'Socket relay failed') }),
+    );
   io.on('signal', (name: string, payload: unknown) => signals.emit(name, payload));
   return {
     io,

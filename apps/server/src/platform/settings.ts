@@ -9,6 +9,7 @@ const environment = z
     HOST: z.string().default('127.0.0.1'),
     PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
     DATA_DIR: z.string().default('data'),
+    BACKUP_DIR: z.string().optional(),
     DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
     SENTRY_DSN: z.url().optional(),
     AUTH_REDIRECTS: list.pipe(z.array(z.url())).default([]),
@@ -22,6 +23,8 @@ const environment = z
     host: env.HOST,
     publicUrl: env.PUBLIC_URL && new URL(env.PUBLIC_URL).origin,
     dataDir: resolve(env.DATA_DIR),
+    /** Archives, and the ledger of deleted members. */
+    backupDir: env.BACKUP_DIR ? resolve(env.BACKUP_DIR) : resolve(env.DATA_DIR, 'backups'),
     databaseUrl: env.DATABASE_URL,
     sentryDsn: env.SENTRY_DSN,
     /** Sign-in redirects beyond the app's own two. */

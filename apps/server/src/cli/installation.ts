@@ -1,0 +1,47 @@
+import { systemClock } from '#platform/clock';
+import { createContext, type Context } from '#platform/context';
+import { migrate } from '#platform/database/migrate';
+import { openDatabase, type Database } from '#platform/database/open';
+import { isUnavailable } from '#platform/database/unavailable';
+import { createLog } from '#platform/log';
+import { createRealtime } from '#platform/realtime';
+import type { Settings } from '#platform/settings';
+import { features, migrations } from '../features';
+
+/** Opens the database that the settings name, and brings its tables up to date. */
+export async function openMigrated(
+  settings: Settings,
+  log = createLog(settings.logLevel),
+): Promise<Database> {
+  const database = await openDatabase(settings, log);
+  try {
+    await migrate(database.db, migrations);
+    return database;
+  } catch (error) {
+    await database.close();
+    if (!settings.databaseUrl || !isUnavailable(error)) throw error;
+    throw new Error(`DATABASE_URL: PostgreSQL does not answer. ${(error as Error).message}`, {
+      cause: error,
+    });
+  }
+}
+
+/** A context for work outside a server. Its signals reach the servers on the same PostgreSQL database. */
+export function contextOf(settings: Settings, database: Database): { ctx: Context; close(): Promise<void> } {
+  const log = createLog('warn', process.stderr);
+  const realtime = createRealtime(database.pool, log);
+  const publicUrl = (): string => settings.publicUrl ?? `http://127.0.0.1:${settings.port}`;
+  return {
+    ctx: createContext(database.db, { clock: systemClock, settings, log, realtime, features, publicUrl }),
+    close: async () => realtime.io.sockets.adapter.close(),
+  };
+}
+
+export async function withInstallation<Result>(
+  settings: Settings,
+  work: (ctx: Context) => Promise<Result>,
+): Promise<Result> {
+  const database = await openMigrated(settings);
+  const { ctx, close } = contextOf(settings, database);
+  return work(ctx).finally(() => close().then(database.close));
+}

@@ -1,0 +1,14 @@
+import pg from 'pg';
+
+/**
+ * The pool as socket.io's adapter should see it. The adapter never hands back a listening connection that
+ * it has lost, so each restart of PostgreSQL would cost the pool a place. Here it listens outside the pool.
+ */
+export function asRelayPool(pool: pg.Pool): pg.Pool {
+  async function connect(): Promise<pg.Client> {
+    const client = new pg.Client(pool.options).on('error', () => undefined);
+    await client.connect();
+    return Object.assign(client, { release: () => void client.end() });
+  }
+  return { query: pool.query.bind(pool), connect } as unknown as pg.Pool;
+}

@@ -1,0 +1,85 @@
+import { availableParallelism } from 'node:os';
+import { Argument, program } from 'commander';
+import { ensurePostgres, findPostgres, startPostgres } from '../apps/server/testing/postgres';
+import { ensureChromium } from './lib/chromium';
+import { runQuietly, type Command } from './lib/commands';
+import { runSteps, selectSteps, type Step } from './lib/steps';
+import { ensureBuilt } from './lib/targets';
+
+const APP = 'apps/mobile';
+/** Test runners get half the machine each, so that two steps always overlap. */
+const HALF = Math.max(1, Math.floor(availableParallelism() / 2));
+
+function step(name: string, needs: string[], command: Command, cores = 1): Step {
+  return { name, needs, cores, run: () => runQuietly(command) };
+}
+
+function vitest(project: string, env: Command['env'] = { TEST_DATABASE_URL: '' }): Command {
+  return { run: ['vitest', 'run', '--project', project, `--maxWorkers=${HALF}`], env };
+}
+
+async function testOnPostgres(): Promise<string> {
+  const postgres = await startPostgres();
+  return runQuietly(vitest('server', { TEST_DATABASE_URL: postgres.url })).finally(postgres.stop);
+}
+
+async function testInBrowser(): Promise<string> {
+  await ensureChromium();
+  return runQuietly({ run: ['@playwright/test', 'test'] });
+}
+
+/** Hermes' compiler has no build for Linux on Arm. */
+const BYTECODE = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
+const EXPORT_FOR_PHONES: Command = {
+  run: [
+    'expo',
+    'export',
+    '-p',
+    'android',
+    '-p',
+    'ios',
+    '--output-dir',
+    'dist/phones',
+    `--max-workers=${HALF}`,
+    ...BYTECODE,
+  ],
+  in: APP,
+};
+
+/** The longest chains come first. */
+const STEPS: Step[] = [
+  { name: 'tiles', run: () => ensureBuilt('tiles') },
+  { name: 'server-build', run: () => ensureBuilt('server') },
+  { name: 'web-build', needs: ['tiles'], cores: HALF, run: () => ensureBuilt('compressed') },
+  { name: 'browser', needs: ['web-build', 'server-build'], cores: HALF, run: testInBrowser },
+  step('server', ['server-build'], vitest('server'), HALF),
+  step('phone-builds', ['tiles'], EXPORT_FOR_PHONES, HALF),
+  { name: 'server-on-postgres', needs: ['server-build'], cores: HALF, run: testOnPostgres },
+  step('app', ['tiles'], { run: ['jest', `--maxWorkers=${HALF}`], in: APP }, HALF),
+  step('app-types', ['tiles'], { run: ['typescript'], in: APP }),
+  step('types', ['server-build'], { run: ['typescript'] }),
+  step('lint', [], { run: ['eslint', '.', '--max-warnings=0', '--cache', '--cache-location=.cache/eslint'] }),
+  step('domain', [], vitest('domain')),
+  step('format', [], { run: ['prettier', '--check', '--cache', '.'] }),
+  step('unused', ['tiles', 'server-build'], { run: ['knip'] }),
+  step('outside', ['server-build'], vitest('outside')),
+];
+
+function defaultSteps(): string[] {
+  if (process.env.CI) ensurePostgres();
+  const left = findPostgres() ? ['outside'] : ['outside', 'server-on-postgres'];
+  if (!findPostgres())
+    console.log('PostgreSQL is not installed, so the server is tested on the embedded database only.');
+  return STEPS.map(({ name }) => name).filter((name) => !left.includes(name));
+}
+
+program
+  .name('npm test --')
+  .description('Runs every check, or only the named ones.')
+  .addArgument(new Argument('[steps...]').choices(STEPS.map(({ name }) => name)))
+  .action(async (names: string[]) => {
+    const passed = await runSteps(selectSteps(STEPS, names.length > 0 ? names : defaultSteps()));
+    process.exitCode = passed ? 0 : 1;
+  });
+
+await program.parseAsync();
