@@ -17,7 +17,7 @@ function networkAddress(): string {
   return found?.address ?? program.error('This computer is on no network.');
 }
 
-const host = lan ? networkAddress() : '127.0.0.1';
+const host = lan ? networkAddress() : 'localhost';
 const serverUrl = `http://${host}:${process.env.PORT || 3000}`;
 const redirects = [
   `http://${host}:${EXPO_PORT}/auth`,
