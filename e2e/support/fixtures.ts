@@ -13,7 +13,7 @@ import { signedInState } from './signed-in';
 export { ok } from '../../apps/server/testing/client';
 export { expect };
 
-const WEB_DIR = fileURLToPath(new URL('../../apps/mobile/dist/web', import.meta.url));
+export const WEB_DIR = fileURLToPath(new URL('../../apps/mobile/dist/web', import.meta.url));
 
 /** Opens the app as a member, in a browser context of her own. */
 export type OpenAs = (

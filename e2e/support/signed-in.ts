@@ -1,5 +1,4 @@
 import type { BrowserContextOptions } from '@playwright/test';
-import { MEMBER_KEY } from '../../apps/mobile/src/constants/sign-in';
 import { openSignIn } from '../../apps/server/src/modules/accounts';
 import type { TestServer } from '../../apps/server/testing/server';
 
@@ -12,6 +11,6 @@ export async function signedInState(
   const cookie = { name: 'refresh_token', value: refreshToken, domain: '127.0.0.1', path: '/api/auth' };
   return {
     cookies: [{ ...cookie, expires: -1, httpOnly: true, secure: false, sameSite: 'Strict' }],
-    origins: [{ origin: server.url, localStorage: [{ name: MEMBER_KEY, value: memberId }] }],
+    origins: [{ origin: server.url, localStorage: [{ name: 'session:member', value: memberId }] }],
   };
 }
