@@ -1,5 +1,6 @@
 export * from './freshness';
 export * from './input';
+export * from './invitation';
 export * from './languages';
 export * from './replies';
 export * from './status';

@@ -70,7 +70,7 @@ export function donationProblem(
   return date && date > today ? 'donors.futureDonation' : null;
 }
 
-function pauseProblem(until: CalendarDate | null | undefined, today: CalendarDate): MessageKey | null {
+export function pauseProblem(until: CalendarDate | null | undefined, today: CalendarDate): MessageKey | null {
   if (!until) return null;
   if (until < today) return 'donors.pastPause';
   return until > addDays(today, MAX_PAUSE_DAYS) ? 'donors.longPause' : null;

@@ -1,0 +1,27 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ForDonors } from '@/components/donor/ForDonors';
+import { RegistrationSteps } from '@/components/donor/form/RegistrationSteps';
+import { AlertsOffNote } from '@/components/donor/status/StatusActions';
+import { StatusHero } from '@/components/donor/status/StatusHero';
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+
+/** The steps, and once she is a donor the requests that she can answer. */
+export default function DonorRegistrationScreen(): ReactNode {
+  const { t } = useTranslation('donor');
+  const onward = (
+    <Button variant="secondary" label={t('status.title')} onPress={() => router.replace('/donor')} />
+  );
+  return (
+    <ForDonors title={t('become.title')} otherwise={<RegistrationSteps />}>
+      {(donor) => (
+        <Screen title={t('register.done')} back="/blood" footer={onward}>
+          <StatusHero donor={donor} />
+          <AlertsOffNote />
+        </Screen>
+      )}
+    </ForDonors>
+  );
+}
