@@ -1,4 +1,4 @@
-import type { InboxAlert } from '@community/domain/alerts';
+import type { AlertKind, InboxAlert } from '@community/domain/alerts';
 import { DAY_MS, type Page, type PageQuery } from '@community/domain/core';
 import { sql } from 'kysely';
 import type { Context } from '#platform/context';
@@ -55,6 +55,11 @@ export async function forgetBetween(tx: Context, one: string, other: string): Pr
     .where('memberId', 'in', [one, other])
     .where('actorId', 'in', [one, other])
     .execute();
+}
+
+/** Takes these alerts out of every inbox. */
+export async function dropAlerts(tx: Context, targetId: string, kinds: AlertKind[]): Promise<void> {
+  await tx.db.deleteFrom('alerts').where('targetId', '=', targetId).where('kind', 'in', kinds).execute();
 }
 
 export async function dropOldAlerts(ctx: Context): Promise<void> {

@@ -4,7 +4,7 @@ import { routes } from './routes';
 import { deliverAlerts } from './sending';
 import { migrations } from './tables';
 
-export { markSeen } from './inbox';
+export { dropAlerts, markSeen } from './inbox';
 export { muteAlerts, sendAlerts } from './sending';
 
 export const alertsFeature: Feature = {

@@ -11,6 +11,7 @@ import {
 } from '@community/domain/donors';
 import type { EducationInput } from '@community/domain/members';
 import { phoneProblem } from '@community/domain/phone';
+import { dropAlerts } from '#modules/alerts';
 import { addEntries, lockMember, readEntries, saveProfile } from '#modules/members';
 import { cityKeyOf } from '#modules/places';
 import type { Context } from '#platform/context';
@@ -102,6 +103,7 @@ export function removeDonor(ctx: Context, memberId: string): Promise<void> {
     await lockMember(tx, memberId);
     await tx.db.deleteFrom('donors').where('memberId', '=', memberId).execute();
     await announceDonor(tx, memberId);
+    await dropAlerts(tx, memberId, ['donor:ready', 'donor:confirm']);
     await runHooks(tx, (feature) => feature.onDonorLeft?.(tx, memberId));
   });
 }
