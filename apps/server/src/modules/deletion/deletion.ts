@@ -5,6 +5,7 @@ import { closeAccount } from '#modules/accounts';
 import { lockMember, setStanding } from '#modules/members';
 import type { Context } from '#platform/context';
 import { runHooks } from '#platform/feature';
+import { appendToLedger } from '#platform/ledger';
 
 /** A purge takes the notices of her cancelled posts with it, so they get this long to be read. */
 const PURGE_AFTER_MS = 3 * DAY_MS;
@@ -24,6 +25,10 @@ function withdraw(ctx: Context, memberId: string): Promise<void> {
 /** Hides a member and her posts, ends her sign-ins, and queues her purge. */
 export async function requestDeletion(ctx: Context, memberId: string): Promise<DeletionReceipt> {
   await withdraw(ctx, memberId);
+  // She is already hidden, and the purge writes to the ledger again.
+  await appendToLedger(ctx.settings, memberId).catch((err) =>
+    ctx.log.error({ err }, 'The ledger was not written'),
+  );
   const purgeBy = new Date(ctx.clock.now().getTime() + PROMISED_WITHIN_MS).toISOString();
   return { id: memberId, status: 'deletionRequested', purgeBy };
 }
@@ -55,6 +60,7 @@ export async function purgeDue(ctx: Context): Promise<void> {
   if (due.length === 0) return;
   const failures: unknown[] = [];
   const keep = (error: unknown): number => failures.push(error);
+  await appendToLedger(ctx.settings, ...due.map(({ memberId }) => memberId)).catch(keep);
   for (const { memberId } of due) await purge(ctx, memberId).catch(keep);
   if (failures.length > 0) throw failures[0];
 }

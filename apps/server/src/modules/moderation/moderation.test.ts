@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
 import { describe, expect, it } from 'vitest';
 import { reapplyDeletions } from '#modules/deletion';
 import type { Feature } from '#platform/feature';
+import { ledgerIn } from '#platform/ledger';
 import { networkOf } from '#platform/limits';
 import { runSweeps } from '#platform/sweeps';
 import { allItems, createClient, ok, type Json, type Reply } from '#testing/client';
@@ -146,13 +148,14 @@ describe('review', () => {
 });
 
 describe('deletion', () => {
-  it('hides the member, ends her tokens and sockets', async () => {
+  it('hides the member, ends her tokens and sockets, and notes her in the ledger', async () => {
     const member = await server.member();
     const { socket } = await member.connect();
     const closed = new Promise((resolve) => socket.once('disconnect', resolve));
     expect((await ok(member.post('/me/deletion'))).status).toBe('deletionRequested');
     await closed;
     expect([(await member.get('/me')).status, (await rowOf(member.id)).listed]).toEqual([401, false]);
+    expect(await readFile(ledgerIn(ctx.settings.backupDir), 'utf8')).toContain(member.id);
   });
 
   it('resumes a purge that was interrupted, without holding up the others', async () => {
