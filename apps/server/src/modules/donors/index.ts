@@ -9,6 +9,7 @@ import { migrations } from './tables';
 export { confirmDonor } from './changes';
 export { readDonor } from './own-view';
 export { donorFactsOf, readPublicDonor, showDonor, type DonorFacts } from './public-view';
+export type { DonorRow } from './tables';
 
 export const donorsFeature: Feature = {
   migrations,
