@@ -22,9 +22,9 @@ export function useCityOffer(): CityOffer | null {
   return {
     from: donor.city,
     to: city,
-    clearsPoint: donor.geo !== null,
+    clearsPoint: donor.geo !== null || donor.area !== null,
     saving: move.running,
-    accept: () => move.run({ country, city, geo: null }),
+    accept: () => move.run({ country, city, geo: null, area: null }),
     decline: () => stay.run({ city: donor.city }),
   };
 }

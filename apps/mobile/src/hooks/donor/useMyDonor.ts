@@ -15,5 +15,9 @@ export function useMyDonor(): UseQueryResult<OwnDonor | null> {
 /** Shows the record that a save gave back, without waiting for a second trip. */
 export function useShowDonor(): (donor: OwnDonor | null) => void {
   const queries = useQueryClient();
-  return (donor) => void queries.setQueryData(MY_DONOR_KEY, donor);
+  return (donor) => {
+    queries.setQueryData(MY_DONOR_KEY, donor);
+    // Once she has left, the device forgets her history and her card too.
+    if (!donor) queries.removeQueries({ queryKey: ['donor'], type: 'inactive' });
+  };
 }

@@ -36,6 +36,8 @@ export async function refreshDonor(tx: Context, memberId: string): Promise<void>
       'pausedUntil',
       'readyAt',
       'readyNoticeAt',
+      'confirmedAt',
+      'confirmNoticeAt',
       'timeZone',
       'locationEnabled',
     ])
@@ -51,12 +53,15 @@ export async function refreshDonor(tx: Context, memberId: string): Promise<void>
   if (!donor) return;
   const readyAt = readyInstant(donor, donor.timeZone);
   const owedNotice = readyAt === donor.readyAt ? donor.readyNoticeAt : null;
+  const askAt = confirmationDueAt(donor.confirmedAt);
   await tx.db
     .updateTable('donors')
     .set({
       lastDonation: donor.lastDonation,
       readyAt,
       readyNoticeAt: readyAt && readyAt > tx.now() ? readyAt : owedNotice,
+      // The question waits until she is back, so the sweep never meets a donor whom it must skip.
+      confirmNoticeAt: donor.confirmNoticeAt && readyAt && (readyAt > askAt ? readyAt : askAt),
       geo: donor.locationEnabled ? undefined : null,
     })
     .where('memberId', '=', memberId)

@@ -7,7 +7,7 @@ const BATCH = 200;
 /** Keeps a backlog, such as after a long outage, from holding up the other sweeps. */
 const MAX_BATCHES = 25;
 
-/** Sends one batch of the notices that have fallen due to ready donors, and tells whether more may wait. */
+/** Sends one batch of the notices that have fallen due, and tells whether more may wait. */
 function sendBatch(
   ctx: Context,
   kind: AlertKind,
@@ -18,7 +18,6 @@ function sendBatch(
       .selectFrom('donors')
       .select('memberId')
       .where(column, '<=', tx.now())
-      .where('readyAt', '<=', tx.now())
       .orderBy(column)
       .limit(BATCH)
       .forNoKeyUpdate()

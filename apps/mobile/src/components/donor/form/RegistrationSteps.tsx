@@ -36,8 +36,8 @@ export function RegistrationSteps(): ReactNode {
           fields: ['country', 'city', 'area', 'geo', 'institute', 'batchYear'],
           content: (
             <>
-              <PlaceFields />
               <InstituteFields />
+              <PlaceFields />
             </>
           ),
         },
