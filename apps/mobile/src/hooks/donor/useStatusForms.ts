@@ -18,7 +18,9 @@ const restInput = donorFields.pick({ restDays: true });
 
 export function usePauseForm(donor: OwnDonor, onSaved: () => void): SavedForm<typeof pauseInput> {
   return useSavedForm({
-    schema: z.object({ pausedUntil: withRule(calendarDate, (date) => pauseProblem(date, donor.today)) }),
+    schema: pauseInput.extend({
+      pausedUntil: withRule(calendarDate, (date) => pauseProblem(date, donor.today)),
+    }),
     defaults: { pausedUntil: donor.pausedUntil ?? '' },
     save: (values) => changeDonor(values),
     invalidate,
@@ -43,7 +45,7 @@ export function useDonationForm(
   onSaved: () => void,
 ): SavedForm<typeof donationInput> {
   return useSavedForm({
-    schema: z.object({ date: withRule(calendarDate, (date) => donationProblem(date, today)) }),
+    schema: donationInput.extend({ date: withRule(calendarDate, (date) => donationProblem(date, today)) }),
     defaults: { date: donation?.date ?? '' },
     save: ({ date }) => (donation ? correctDonation(donation.id, date) : addDonation(date)),
     invalidate,
