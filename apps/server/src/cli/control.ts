@@ -25,7 +25,7 @@ const addressFile = ({ dataDir }: Settings): string => join(dataDir, 'control.js
 export async function acceptOperations(ctx: Context, operations: Operation[]): Promise<() => Promise<void>> {
   const secret = randomUUID();
 
-  async function perform(call: IncomingMessage): Promise<string> {
+  async function answer(call: IncomingMessage): Promise<string> {
     const [name, ...args] = (await json(call)) as string[];
     const operation = operations.find((candidate) => nameOf(candidate) === name);
     if (!operation) throw new Error(`The running server has no command ${name}. Restart it first.`);
@@ -34,7 +34,7 @@ export async function acceptOperations(ctx: Context, operations: Operation[]): P
 
   const server = createServer((call, reply) => {
     if (call.headers.authorization !== secret) return reply.writeHead(WRONG_SECRET).end();
-    return perform(call).then(
+    return answer(call).then(
       (result) => reply.end(result),
       (error: Error) => reply.writeHead(400).end(error.message),
     );
@@ -67,10 +67,19 @@ async function askServer(settings: Settings, words: string[]): Promise<IncomingM
   }
 }
 
-/** Runs an operation in the server that holds the embedded database if there is one, and otherwise here. */
-export async function perform(settings: Settings, operation: Operation, ...args: string[]): Promise<string> {
+/** Runs an operation in the server that holds the embedded database. Null if there is no such server. */
+export async function performInServer(
+  settings: Settings,
+  operation: Operation,
+  ...args: string[]
+): Promise<string | null> {
   const reply = settings.databaseUrl ? null : await askServer(settings, [nameOf(operation), ...args]);
-  if (!reply) return withInstallation(settings, (ctx) => operation.run(ctx, ...args));
-  if (reply.statusCode !== 200) throw new Error(await text(reply));
-  return text(reply);
+  if (reply && reply.statusCode !== 200) throw new Error(await text(reply));
+  return reply && text(reply);
+}
+
+/** Runs an operation in that server if there is one, and otherwise here. */
+export async function perform(settings: Settings, operation: Operation, ...args: string[]): Promise<string> {
+  const result = await performInServer(settings, operation, ...args);
+  return result ?? withInstallation(settings, (ctx) => operation.run(ctx, ...args));
 }

@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 import { createLog } from '#platform/log';
 import type { Settings } from '#platform/settings';
 import { startServer, type RunningServer } from '../app';
+import { copyOperation } from './backups';
 import { acceptOperations } from './control';
 import { openMigrated } from './installation';
 import { memberOperations } from './member-operations';
@@ -32,7 +33,9 @@ export async function serve(settings: Settings, webDir: string): Promise<Running
     await database.close();
     throw explainListenError(error, settings);
   });
-  const stopOperations = database.pool ? undefined : await acceptOperations(server.ctx, memberOperations);
+  const stopOperations = database.pool
+    ? undefined
+    : await acceptOperations(server.ctx, [...memberOperations, copyOperation]);
 
   let stopping = false;
   async function stop(signal: string): Promise<void> {

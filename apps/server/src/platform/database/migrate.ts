@@ -1,19 +1,34 @@
-import { Migrator, type Migration } from 'kysely';
+import { sql, type Migration } from 'kysely';
 import type { Db } from './tables';
 
+export async function appliedMigrations(db: Db): Promise<string[]> {
+  const { rows } = await sql<{ name: string }>`select name from migrations order by name`.execute(db);
+  return rows.map(({ name }) => name);
+}
+
+async function applyPending(tx: Db, migrations: Record<string, Migration>): Promise<void> {
+  await sql`select pg_advisory_xact_lock(hashtext('migrations'))`.execute(tx);
+  await sql`create table if not exists migrations (name text primary key)`.execute(tx);
+  const applied = await appliedMigrations(tx);
+  const unknown = applied.find((name) => !(name in migrations));
+  if (unknown)
+    throw new Error(`A newer release has used this database (${unknown}). Upgrade, or restore a backup.`);
+
+  for (const name of Object.keys(migrations).sort()) {
+    if (applied.includes(name)) continue;
+    await migrations[name]?.up(tx).catch((error: Error) => {
+      throw new Error(`Migration ${name} failed: ${error.message}`, { cause: error });
+    });
+    await sql`insert into migrations values (${name})`.execute(tx);
+  }
+}
+
 /**
- * Applies the migrations that have not run, in the order of their names and in one transaction.
- * Kysely holds an advisory lock meanwhile, so servers that start together apply each one once.
+ * Applies the migrations that have not run, in the order of their names, all or none. Servers that start
+ * together take turns. Unlike Kysely's Migrator, it can join a transaction, which a restore needs.
  */
-export async function migrate(db: Db, migrations: Record<string, Migration>): Promise<void> {
-  const migrator = new Migrator({
-    db,
-    provider: { getMigrations: async () => migrations },
-    allowUnorderedMigrations: true,
-  });
-  const { error, results } = await migrator.migrateToLatest();
-  if (!error) return;
-  const failed = results?.find((result) => result.status === 'Error');
-  const subject = failed ? `Migration ${failed.migrationName} failed` : 'The database could not be migrated';
-  throw new Error(`${subject}: ${error instanceof Error ? error.message : String(error)}`, { cause: error });
+export function migrate(db: Db, migrations: Record<string, Migration>): Promise<void> {
+  return db.isTransaction
+    ? applyPending(db, migrations)
+    : db.transaction().execute((tx) => applyPending(tx, migrations));
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type pg from 'pg';
 import { connect, type DatabaseLog } from './connect';
 import { openEmbedded } from './embedded/open-embedded';
@@ -25,6 +26,7 @@ export function openPostgres(connectionString: string, log?: DatabaseLog): Datab
   const { db, pool } = connect(
     {
       connectionString,
+      application_name: `community-network ${randomUUID()}`,
       max: POOL_SIZE,
       connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
       idleTimeoutMillis: 5 * 60_000,
