@@ -20,6 +20,13 @@ export interface SearchSource<Filters = unknown, Key = unknown, Item = unknown> 
   /** Spent for each page. */
   limit?: Limit;
   find(ctx: Context, viewer: Viewer, filters: Filters, window: Window<Key>): Promise<Keyed<Item, Key>[]>;
+  /** The same results as JSON text, from a source whose items passed through `item` when they were stored. */
+  findJson?(
+    ctx: Context,
+    viewer: Viewer,
+    filters: Filters,
+    window: Window<Key>,
+  ): Promise<Keyed<string, Key>[]>;
 }
 
 /** A kind of record that members can report. */

@@ -11,13 +11,13 @@ export async function readCallList(ctx: Context, memberId: string): Promise<Call
   const rows = await ctx.db
     .selectFrom('callMarks')
     .innerJoin('donorListings', 'donorListings.memberId', 'callMarks.donorId')
-    .select(['facts', 'mark', 'markedAt'])
+    .select(['card', 'mark', 'markedAt'])
     .where('callMarks.memberId', '=', memberId)
     .where('markedAt', '>', oldestKept(ctx))
     .where(notBlocked(memberId, 'callMarks.donorId'))
     .orderBy('markedAt', 'desc')
     .execute();
-  return { items: rows.map(({ facts, ...marked }) => ({ ...facts, ...marked })) };
+  return { items: rows.map(({ card, ...marked }) => ({ ...card, ...marked })) };
 }
 
 export function markDonor(ctx: Context, memberId: string, donorId: string, mark: CallMark): Promise<void> {

@@ -1,5 +1,6 @@
 import { BLOOD_GROUPS } from '@community/domain/blood';
-import { HOUR_MS } from '@community/domain/core';
+import { cleanLine, HOUR_MS } from '@community/domain/core';
+import { donorItem } from '@community/domain/finder';
 import { describe, expect, test } from 'vitest';
 import { setStanding } from '#modules/members';
 import { allItems, ok, type Json } from '#testing/client';
@@ -144,6 +145,16 @@ describe('by shared details', async () => {
       { kind: 'institute', name: institute },
     ];
     expect(await find(`city=${city}&inCommon=true`, me)).toMatchObject([{ id: jose.id, inCommon }]);
+  });
+
+  test('a card is exactly what its schema allows, whatever its text holds', async () => {
+    const note = '"},{"id":\\ \u2028 <b>';
+    const town = newTown();
+    await donor({ ...town, note });
+    const [card] = await find(town.near);
+    expect(card).toEqual(donorItem.parse(card));
+    expect(card.note).toBe(cleanLine(note));
+    expect((await ok(seeker.get(`/search?type=all&${town.near}`))).items).toContainEqual(card);
   });
 
   test('a card holds no phone and no date', async () => {

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { donorFactsOf, type DonorFacts } from '#modules/donors';
 import type { Context } from '#platform/context';
 import { insertRows } from '#platform/database/bulk';
+import { toStoredCard } from './cards';
 import { cellOf, onSphere } from './sphere';
 import type { Listing } from './tables';
 import { codeOf, termsOf, type Background } from './terms';
@@ -32,7 +33,7 @@ function toListing({ facts, cityKey, readyAt, wantsAlerts, ...background }: Sour
     staleness: -facts.confirmedMonth,
     readyAt,
     wantsAlerts,
-    facts,
+    card: toStoredCard(facts),
     ties: ties.join(' '),
     terms: termsOf(facts, background, [...ties, codeOf(facts.geo ? 'city' : 'cityOnly', cityKey)]),
   };

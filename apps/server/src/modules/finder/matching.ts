@@ -1,12 +1,11 @@
-import { canGive, donorGroupsFor, type BloodGroup } from '@community/domain/blood';
+import { canGive, type BloodGroup } from '@community/domain/blood';
 import { PAGE_SIZE, recordId } from '@community/domain/core';
 import type { Circle } from '@community/domain/search';
 import { z } from 'zod';
-import type { DonorFacts } from '#modules/donors';
 import type { Context } from '#platform/context';
 import type { Window } from '#platform/paging';
 import { chordOf, onSphere, tilesUnder } from './sphere';
-import { runShape, type Shape, type Values } from './statements';
+import { runShape, type Probe, type Shape, type Values } from './statements';
 import { anyCode, codeOf, type TermQuery } from './terms';
 
 /** Which donors are wanted. A search, a request's list and its alerts are all one of these. */
@@ -37,7 +36,7 @@ export interface Match {
 }
 
 export interface MatchWithCard extends Match {
-  facts: DonorFacts;
+  card: string;
   ties: string;
   ready: boolean;
 }
@@ -65,19 +64,6 @@ function placeCodes({ circle, cityKey }: Criteria, scope: Shape['scope']): strin
   return [codeOf('cityOnly', cityKey), ...(scope === 'city' ? [codeOf('city', cityKey)] : [])];
 }
 
-/** What the index on terms is asked: the details, narrowed to the place and the groups. */
-function roughQuery(criteria: Criteria, details: TermQuery, { scope, patient }: Shape): string {
-  const groups = criteria.bloodGroup
-    ? [criteria.bloodGroup]
-    : patient === 'AB+'
-      ? undefined
-      : donorGroupsFor(patient);
-  const narrowing = [placeCodes(criteria, scope), groups?.map((group) => codeOf('group', group))];
-  return [details, ...narrowing.flatMap((codes) => (codes ? [anyCode(codes)] : []))]
-    .map(({ rough }) => rough)
-    .join(' & ');
-}
-
 /** Common details turn up on a short walk; rare ones are looked up. Either way the answer is the same. */
 async function readScope<Row>(
   ctx: Context,
@@ -85,9 +71,13 @@ async function readScope<Row>(
   shape: Shape,
   after: DonorKey,
 ): Promise<Row[]> {
-  const { circle, details } = criteria;
+  const { memberId, ownerId, bloodGroup, except, cityKey, circle, details } = criteria;
   const values: Values = {
-    ...criteria,
+    memberId,
+    ownerId,
+    bloodGroup,
+    except,
+    cityKey,
     now: ctx.now(),
     exact: details?.exact,
     centre: circle && onSphere(circle.centre),
@@ -97,14 +87,16 @@ async function readScope<Row>(
     afterId: after[2],
   };
   if (!details) return runShape(ctx.db, shape, values);
-  const [last] = await runShape<Match>(ctx.db, { ...shape, method: 'probe', withCards: false }, values);
-  if (last && circle && last.metres !== null) {
-    const chord = chordOf(Math.min(circle.radiusKm, (last.metres + 1) / 1000));
+  const [probe] = await runShape<Probe>(ctx.db, { ...shape, method: 'probe', withCards: false }, values);
+  if (probe && !probe.gave_up) {
+    if (!circle || probe.found < shape.size) return runShape(ctx.db, shape, values);
+    const chord = chordOf(Math.min(circle.radiusKm, (Number(probe.metres) + 1) / 1000));
     const rows = await runShape<Row>(ctx.db, shape, { ...values, chord });
     // Fewer means that a donor left since the probe, and the shortened walk cannot be trusted.
     if (rows.length === shape.size) return rows;
-  } else if (last) return runShape(ctx.db, shape, values);
-  const rough = roughQuery(criteria, details, shape);
+  }
+  const place = placeCodes(criteria, shape.scope);
+  const rough = place ? `${details.rough} & ${anyCode(place).rough}` : details.rough;
   return runShape(ctx.db, { ...shape, method: 'lookUp' }, { ...values, rough });
 }
 
@@ -118,9 +110,15 @@ async function match<Row>(
   if (bloodGroup && patient && !canGive(bloodGroup, patient)) return [];
   const count = offset + limit;
   const read = (scope: Shape['scope'], wanted: number, from: DonorKey | null): Promise<Row[]> => {
-    const uses = conditionsOf(criteria);
-    const shape = { scope, size: sizeFor(wanted), patient: bloodGroup ?? patient ?? 'AB+', uses, withCards };
-    return readScope(ctx, criteria, { ...shape, method: 'walk' }, from ?? START);
+    const shape: Shape = {
+      scope,
+      method: 'walk',
+      patient: bloodGroup ?? patient ?? 'AB+',
+      size: sizeFor(wanted),
+      uses: conditionsOf(criteria),
+      withCards,
+    };
+    return readScope(ctx, criteria, shape, from ?? START);
   };
   if (!circle) return (await read(cityKey ? 'city' : 'anywhere', count, after)).slice(offset, count);
   const pastCircle = after?.[0] === null;

@@ -6,7 +6,7 @@ import { spend, type Caller } from '#platform/limits';
 import { readPage } from '#platform/paging';
 import type { Viewer } from '#platform/viewer';
 import { donorKey, matchIds, type Criteria } from './matching';
-import { DONOR_PAGES, readDonorItems } from './search';
+import { asItems, DONOR_PAGES, readCards } from './search';
 
 /** What matching needs of a blood request. */
 export interface Need {
@@ -50,5 +50,5 @@ export async function pageDonorsFor(
     memberId: viewer.id,
     ownerId: viewer.id === need.ownerId ? undefined : need.ownerId,
   };
-  return readPage(page, donorKey, (window) => readDonorItems(ctx, viewer, criteria, window));
+  return readPage(page, donorKey, (window) => readCards(ctx, viewer, criteria, window).then(asItems));
 }

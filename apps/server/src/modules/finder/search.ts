@@ -10,13 +10,13 @@ import {
   type WiderSearches,
 } from '@community/domain/finder';
 import { circleOf, type Circle } from '@community/domain/search';
-import { showDonor } from '#modules/donors';
 import { cityKeyOf } from '#modules/places';
 import type { Context } from '#platform/context';
 import type { SearchSource } from '#platform/feature';
 import type { Limit } from '#platform/limits';
 import type { Keyed, Window } from '#platform/paging';
 import type { Viewer } from '#platform/viewer';
+import { completeCard } from './cards';
 import { donorKey, matchCards, matchIds, type Criteria, type DonorKey } from './matching';
 import { detailsQuery } from './terms';
 import { readOwnTies, sharedTies, type CodedTie } from './ties';
@@ -53,23 +53,33 @@ function criteriaOf(viewer: Viewer, filters: DonorFilters, ownTies: CodedTie[]):
   };
 }
 
-/** A window of donors as the viewer sees them. */
-export async function readDonorItems(
+/** A window of donors as the viewer sees them, each as JSON text. */
+export async function readCards(
   ctx: Context,
   viewer: Viewer,
   criteria: Criteria,
   window: Window<DonorKey>,
-): Promise<Keyed<DonorItem, DonorKey>[]> {
+): Promise<Keyed<string, DonorKey>[]> {
   const ownTies = await readOwnTies(ctx, viewer);
   const rows = await matchCards(ctx, criteria, window);
-  return rows.map(({ metres, staleness, facts, ties, ready }) => ({
-    item: Object.assign(showDonor(ctx, facts), {
-      type: 'donors' as const,
-      ready,
-      inCommon: facts.id === viewer.id ? [] : sharedTies(ownTies, ties),
-    }),
-    key: [metres, staleness, facts.id],
+  const now = ctx.clock.now();
+  return rows.map((row) => ({
+    item: completeCard(row, row.member_id === viewer.id ? [] : sharedTies(ownTies, row.ties), now),
+    key: [row.metres, row.staleness, row.member_id],
   }));
+}
+
+export function asItems(cards: Keyed<string, DonorKey>[]): Keyed<DonorItem, DonorKey>[] {
+  return cards.map(({ item, key }) => ({ item: JSON.parse(item) as DonorItem, key }));
+}
+
+async function findJson(
+  ctx: Context,
+  viewer: Viewer,
+  filters: DonorFilters,
+  window: Window<DonorKey>,
+): Promise<Keyed<string, DonorKey>[]> {
+  return readCards(ctx, viewer, criteriaOf(viewer, filters, await readOwnTies(ctx, viewer)), window);
 }
 
 export const donorSearch: SearchSource<DonorFilters, DonorKey, DonorItem> = {
@@ -78,9 +88,8 @@ export const donorSearch: SearchSource<DonorFilters, DonorKey, DonorItem> = {
   item: donorItem,
   key: donorKey,
   limit: DONOR_PAGES,
-  async find(ctx, viewer, filters, window) {
-    return readDonorItems(ctx, viewer, criteriaOf(viewer, filters, await readOwnTies(ctx, viewer)), window);
-  },
+  find: (...search) => findJson(...search).then(asItems),
+  findJson,
 };
 
 /** How many donors each way of loosening a search would find. Ways that find nobody new are left out. */

@@ -37,8 +37,15 @@ const SLOT_TYPES = {
 type Slot = keyof typeof SLOT_TYPES;
 export type Values = Partial<Record<Slot, unknown>>;
 
+export interface Probe {
+  gave_up: boolean;
+  found: number;
+  /** The distance of the last donor found. */
+  metres: number | null;
+}
+
 /** A probe gives up after this many donors for each one wanted. Below that density the index is quicker. */
-const PROBE_DEPTH = 60;
+const PROBE_DEPTH = 100;
 
 /** A parameter. The subquery hides its value from the planner, which then keeps one plan for the statement. */
 const slot = (name: Slot): RawBuilder<unknown> => sql`(select ${name}::${sql.raw(SLOT_TYPES[name])})`;
@@ -71,7 +78,7 @@ function wanted({ patient, uses }: Shape): RawBuilder<unknown> {
 }
 
 function columnsOf({ withCards }: Shape): RawBuilder<unknown> {
-  const card = sql`, facts, ties, coalesce(ready_at <= ${slot('now')}, false) as ready`;
+  const card = sql`, card::text, ties, coalesce(ready_at <= ${slot('now')}, false) as ready`;
   return sql`staleness, member_id ${withCards ? card : sql``}`;
 }
 
@@ -103,28 +110,34 @@ function walk(shape: Shape): RawBuilder<unknown> {
   if (shape.scope !== 'circle') return sql`${donors} order by staleness, member_id`;
   return sql`
     with walk as materialized (select row_number() over () as step, * from (${donors}) donors)
-    select metres, staleness, member_id ${shape.withCards ? sql`, facts, ties, ready` : sql``} from (
+    select metres, staleness, member_id ${shape.withCards ? sql`, card, ties, ready` : sql``} from (
       select * from walk limit (
         select step from walk where metres > (select metres from walk offset ${sql.lit(shape.size - 1)} limit 1) limit 1)
     ) nearest
     order by metres, staleness, member_id limit ${sql.lit(shape.size)}`;
 }
 
-/** Gives one row, with the distance of the last donor wanted, if a short walk finds enough. */
+/** Walks until it has found enough donors, has run out of them, or gives up. Its one row is a `Probe`. */
 function probe(shape: Shape): RawBuilder<unknown> {
   const size = shape.size * PROBE_DEPTH;
   const donors = stream({ ...shape, size }, sql`${wanted(shape)} as hit`, sql.raw(givesTo(shape.patient)));
   return sql`
-    select metres from (${donors} limit ${sql.lit(size)}) tried where hit offset ${sql.lit(shape.size - 1)} limit 1`;
+    select coalesce(bool_or(last), false) as gave_up, max(metres) as metres, count(*) as found from (
+      select * from (
+        select *, row_number() over () = ${sql.lit(size)} as last from (${donors}) donors limit ${sql.lit(size)}
+      ) tried
+      where hit or last limit ${sql.lit(shape.size)}
+    ) hits`;
 }
 
-/** `offset 0` keeps the other conditions away from the scan, which leaves it only the index on terms. */
+/** `offset 0` keeps the other conditions away from the scan, which leaves it only an index on terms. */
 function lookUp(shape: Shape): RawBuilder<unknown> {
   const inCircle = shape.scope === 'circle';
+  const groups = sql.raw(givesTo(shape.patient.endsWith('-') ? 'AB-' : 'AB+'));
   const place = sql`${inCircle ? METRES : sql`${slot('afterMetres')}`}, staleness, member_id`;
   return sql`
     select ${inCircle ? METRES : NO_METRES} as metres, ${columnsOf(shape)}
-    from (select * from donor_listings where terms @@ ${slot('rough')} offset 0) candidate
+    from (select * from donor_listings where terms @@ ${slot('rough')} and ${groups} offset 0) candidate
     where ${WITHIN[shape.scope]} and ${wanted(shape)}
       and (${place}) > (${slot('afterMetres')}, ${slot('afterStaleness')}, ${slot('afterId')})
     order by metres, staleness, member_id limit ${sql.lit(shape.size)}`;

@@ -1,7 +1,7 @@
 import { BLOOD_GROUPS, donorGroupsFor, type BloodGroup } from '@community/domain/blood';
 import type { CallMark } from '@community/domain/finder';
-import type { DonorFacts } from '#modules/donors';
 import { sqlMigration } from '#platform/sql-migration';
+import type { StoredCard } from './cards';
 
 /** All that a search needs of one listed donor, copied from her member, donor, education and work rows. */
 export interface Listing {
@@ -16,7 +16,7 @@ export interface Listing {
   staleness: number;
   readyAt: string | null;
   wantsAlerts: boolean;
-  facts: DonorFacts;
+  card: StoredCard;
   /** The codes of her institutes, batches and workplaces. */
   ties: string;
   terms: string;
@@ -36,9 +36,9 @@ export function givesTo(patient: BloodGroup): string {
   return patient === 'AB+' ? 'true' : `blood_group in ('${donorGroupsFor(patient).join("', '")}')`;
 }
 
-const indexesFor = (patients: readonly BloodGroup[], columns: string): string =>
+const indexesFor = (patients: readonly BloodGroup[], definition: string): string =>
   patients
-    .map((patient) => `create index on donor_listings (${columns}) where ${givesTo(patient)};`)
+    .map((patient) => `create index on donor_listings ${definition} where ${givesTo(patient)};`)
     .join('\n');
 
 /** Everyone, and the Rh-negative, who are too few to find by passing over the rest. */
@@ -57,13 +57,13 @@ export const migrations = {
       city_key text collate "C" not null,
       point cube,
       ties text not null,
-      facts json not null,
+      card json not null,
       terms tsvector not null
     );
-    ${indexesFor(BLOOD_GROUPS, 'spot, staleness, member_id')}
-    ${indexesFor(ALL_AND_RARE, 'city_key, staleness, member_id')}
-    ${indexesFor(ALL_AND_RARE, 'staleness, member_id')}
-    create index on donor_listings using gin (terms) with (gin_pending_list_limit = 512);
+    ${indexesFor(BLOOD_GROUPS, '(spot, staleness, member_id)')}
+    ${indexesFor(ALL_AND_RARE, '(city_key, staleness, member_id)')}
+    ${indexesFor(ALL_AND_RARE, '(staleness, member_id)')}
+    ${indexesFor(ALL_AND_RARE, 'using gin (terms) with (gin_pending_list_limit = 512)')}
     create table donor_cells (spot text collate "C" primary key, point cube not null);
     create index on donor_cells using gist (point);
     create table call_marks (

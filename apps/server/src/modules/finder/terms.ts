@@ -50,7 +50,6 @@ export function termsOf(donor: DonorFacts, { education, work }: Background, code
   const entries = [
     [
       ...codes,
-      codeOf('group', donor.bloodGroup),
       codeOf('country', donor.country),
       ...(donor.geo ? [codeOf('tile', tileOf(donor.geo))] : []),
       ...(donor.hasPhone ? [codeOf('phone', '')] : []),
@@ -90,7 +89,12 @@ function startingWith(field: Field, word: string): TermQuery {
   return { exact, rough: length < STEM_LENGTH ? exact : `'${FIELDS[field]}${stemOf(word)}'` };
 }
 
-const typedWords = (typed: string): string[] => wordsOf(typed).slice(0, MAX_TYPED_WORDS);
+/** Without its linking words, "University of Dhaka" also finds "Dhaka University". */
+function typedWords(typed: string): string[] {
+  const words = wordsOf(typed).slice(0, MAX_TYPED_WORDS);
+  const telling = words.filter((word) => !LINKING_WORDS.has(word));
+  return telling.length > 0 ? telling : words;
+}
 
 function inField(field: Field, typed: string): TermQuery {
   return inOneEntry(typedWords(typed).map((word) => startingWith(field, word)));

@@ -1,5 +1,6 @@
 import { fold } from '@community/domain/core';
 import { countrySpellings } from '@community/domain/places';
+import { LRUCache } from 'lru-cache';
 import { type City, gazetteerOf, nameKey } from './gazetteer';
 
 const SEPARATOR = /[,;/()،，、]| - /;
@@ -40,11 +41,19 @@ export function findCity(country: string, typed: string): City | undefined {
   return [fold(typed), ...candidates].map((name) => lookUp(country, name)).find(Boolean);
 }
 
+/** Most searches name one of a few cities, and reading a name takes a dozen foldings. */
+const recentKeys = new LRUCache<string, string>({ max: 5000 });
+
 /**
  * The key under which a city is stored and matched, such as `BD:dhaka`. It is the same for every spelling
  * and script of one city, and differs between countries. Unknown text matches itself.
  */
 export function cityKeyOf(country: string, city: string): string {
+  const typed = `${country}:${city}`;
+  const recent = recentKeys.get(typed);
+  if (recent) return recent;
   const name = findCity(country, city)?.key ?? nameKey(partsOf(country, city).join(' '));
-  return `${country}:${name || fold(city)}`;
+  const key = `${country}:${name || fold(city)}`;
+  recentKeys.set(typed, key);
+  return key;
 }

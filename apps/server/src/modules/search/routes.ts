@@ -1,4 +1,4 @@
-import { optional, pageOf } from '@community/domain/core';
+import { optional, pageOf, type Page } from '@community/domain/core';
 import { SEARCH_TYPES, sharedFilters, withWholePoint } from '@community/domain/search';
 import { z } from 'zod';
 import type { Context } from '#platform/context';
@@ -8,6 +8,11 @@ import type { Api } from '#platform/http/api';
 import { spend } from '#platform/limits';
 import { readPage } from '#platform/paging';
 import { findMixed, mixedKeyOf } from './mixed';
+
+/** Fastify sends text as it is, so these items are neither parsed nor checked again. */
+function pageAsJson({ items, ...rest }: Page<string>): string {
+  return `{"items":[${items.join()}],${JSON.stringify(rest).slice(1)}`;
+}
 
 export function routes(api: Api, ctx: Context): void {
   const sources: SearchSource[] = ctx.features.flatMap((feature) => feature.search ?? []);
@@ -29,7 +34,7 @@ export function routes(api: Api, ctx: Context): void {
         response: { 200: pageOf(item as z.ZodType) },
       },
     },
-    async (request) => {
+    async (request, reply) => {
       const { viewer, query } = request;
       const type = query.type ?? 'all';
       if (type === 'all') {
@@ -38,7 +43,10 @@ export function routes(api: Api, ctx: Context): void {
       }
       const source = found(sources.find((one) => one.type === type));
       if (source.limit) await spend(ctx, source.limit, request);
-      return readPage(query, source.key, (window) => source.find(ctx, viewer, query, window));
+      const { key, find, findJson } = source;
+      if (!findJson) return readPage(query, key, (window) => find(ctx, viewer, query, window));
+      const page = await readPage(query, key, (window) => findJson(ctx, viewer, query, window));
+      return reply.type('application/json; charset=utf-8').send(pageAsJson(page) as never);
     },
   );
 }
