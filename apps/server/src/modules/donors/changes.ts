@@ -13,10 +13,10 @@ declare module '#platform/feature' {
   }
 }
 
+export type Confirmation = Pick<DonorRow, 'confirmedAt' | 'confirmedMonth' | 'confirmNoticeAt'>;
+
 /** The columns that record a confirmation made now. */
-export function confirmation(
-  ctx: Context,
-): Pick<DonorRow, 'confirmedAt' | 'confirmedMonth' | 'confirmNoticeAt'> {
+export function confirmation(ctx: Context): Confirmation {
   const confirmedAt = ctx.now();
   return {
     confirmedAt,

@@ -17,18 +17,56 @@ import { cityKeyOf } from '#modules/places';
 import type { Context } from '#platform/context';
 import { found, requireNoProblems } from '#platform/errors';
 import { runHooks } from '#platform/feature';
-import { announceDonor, confirmation } from './changes';
+import { announceDonor, confirmation, type Confirmation } from './changes';
 import { insertDonation } from './donations';
 import { notRegistered } from './own-view';
 import { readPublicDonor } from './public-view';
+import type { DonorRow } from './tables';
 
 function withoutRepeats(languages: string[]): string[] {
   return [...new Map(languages.map((language) => [languageKey(language), language])).values()];
 }
 
-/** Saves the given fields and leaves the rest as they are. A save also confirms that she is still there. */
+type Member = Awaited<ReturnType<typeof lockMember>>;
+type Place = Pick<DonorRow, 'country' | 'city'>;
+
+/** Checks a save, and makes the part of it that belongs to her profile. */
+async function checkAndSavePhone(tx: Context, member: Member, changes: DonorChanges): Promise<void> {
+  const { contactPhone, phoneVisible } = changes;
+  requireNoProblems({
+    ...donorDateProblems(changes, todayIn(member.timeZone, tx.clock.now())),
+    contactPhone: phoneProblem(contactPhone, member.country),
+  });
+  if (contactPhone === undefined && phoneVisible === undefined) return;
+  await saveProfile(tx, member.id, { contactPhone, phoneVisible });
+}
+
+/** The columns that a save sets; an undefined one stays as it is. A save also confirms that she is still there. */
+function columnsOf(
+  tx: Context,
+  member: Member,
+  changes: DonorChanges,
+  place: Place,
+): Partial<DonorRow> & Pick<DonorRow, 'cityKey'> & Confirmation {
+  const { bloodGroup, geo, available, pausedUntil, area, callHours, note, restDays, languages } = changes;
+  return {
+    ...{ bloodGroup, geo, available, pausedUntil, area, callHours, note },
+    ...place,
+    ...confirmation(tx),
+    cityKey: cityKeyOf(place.country, place.city),
+    profileCityKey: changes.city && member.cityKey,
+    restDays: restDays === null ? MIN_REST_DAYS : restDays,
+    languages: languages === undefined ? undefined : withoutRepeats(languages ?? []),
+  };
+}
+
+async function finishSave(tx: Context, memberId: string, { lastDonation }: DonorChanges): Promise<void> {
+  if (lastDonation) await insertDonation(tx, memberId, lastDonation, 'lastDonation');
+  await announceDonor(tx, memberId);
+}
+
+/** Saves the given fields and leaves the rest as they are. */
 export function changeDonor(ctx: Context, memberId: string, changes: DonorChanges): Promise<void> {
-  const { lastDonation, contactPhone, phoneVisible, restDays, languages, ...fields } = changes;
   return ctx.transaction(async (tx) => {
     const member = await lockMember(tx, memberId);
     const saved = await tx.db
@@ -37,28 +75,11 @@ export function changeDonor(ctx: Context, memberId: string, changes: DonorChange
       .where('memberId', '=', memberId)
       .executeTakeFirst();
     if (!saved) throw notRegistered();
+    await checkAndSavePhone(tx, member, changes);
     const { country = saved.country, city = saved.city } = changes;
-    requireNoProblems({
-      ...donorDateProblems(changes, todayIn(member.timeZone, tx.clock.now())),
-      contactPhone: phoneProblem(contactPhone, member.country),
-    });
-    await tx.db
-      .updateTable('donors')
-      .set({
-        ...fields,
-        ...confirmation(tx),
-        cityKey: cityKeyOf(country, city),
-        profileCityKey: changes.city && member.cityKey,
-        restDays: restDays === null ? MIN_REST_DAYS : restDays,
-        languages: languages === undefined ? undefined : withoutRepeats(languages ?? []),
-      })
-      .where('memberId', '=', memberId)
-      .execute();
-    if (lastDonation) await insertDonation(tx, memberId, lastDonation, 'lastDonation');
-    if (contactPhone !== undefined || phoneVisible !== undefined) {
-      await saveProfile(tx, memberId, { contactPhone, phoneVisible });
-    }
-    await announceDonor(tx, memberId);
+    const columns = columnsOf(tx, member, changes, { country, city });
+    await tx.db.updateTable('donors').set(columns).where('memberId', '=', memberId).execute();
+    await finishSave(tx, memberId, changes);
   });
 }
 
@@ -74,26 +95,31 @@ export function registerDonor(
   memberId: string,
   registration: DonorRegistration,
 ): Promise<void> {
-  const { consent: _consent, institute, batchYear, ...fields } = registration;
   return ctx.transaction(async (tx) => {
     const member = await lockMember(tx, memberId);
-    const { bloodGroup, city, country = member.country, available = true } = fields;
-    const consent = { consentAt: tx.now(), consentVersion: CONSENT_VERSION };
+    const {
+      bloodGroup,
+      city,
+      country = member.country,
+      available = true,
+      institute,
+      batchYear,
+    } = registration;
+    // The profile goes first, so that her place in search is written once.
+    await checkAndSavePhone(tx, member, registration);
+    if (institute) await addInstitute(tx, memberId, { institute, batchYear });
+    const columns = {
+      ...columnsOf(tx, member, registration, { country, city }),
+      ...{ bloodGroup, country, city, available },
+      consentAt: tx.now(),
+      consentVersion: CONSENT_VERSION,
+    };
     await tx.db
       .insertInto('donors')
-      .values({
-        memberId,
-        bloodGroup,
-        country,
-        city,
-        cityKey: cityKeyOf(country, city),
-        ...consent,
-        ...confirmation(tx),
-      })
-      .onConflict((conflict) => conflict.column('memberId').doUpdateSet(consent))
+      .values({ ...columns, memberId })
+      .onConflict((conflict) => conflict.column('memberId').doUpdateSet(columns))
       .execute();
-    await changeDonor(tx, memberId, { ...fields, country, available });
-    if (institute) await addInstitute(tx, memberId, { institute, batchYear });
+    await finishSave(tx, memberId, registration);
   });
 }
 
