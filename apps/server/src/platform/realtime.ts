@@ -9,6 +9,8 @@ import { asRelayPool } from './database/relay';
 export interface Signals {
   /** A member's id: what is cached of her or of her sign-ins is stale. */
   memberChanged: string;
+  /** Raised on one server only: it hears the others again, and may have missed their signals. */
+  relayResumed: undefined;
 }
 
 export interface Realtime {
@@ -34,7 +36,10 @@ export function createRealtime(pool: Pool | null, log: Logger): Realtime {
   const signals = new EventEmitter();
   if (pool)
     io.adapter(
-      createAdapter(asRelayPool(pool), { errorHandler: (err) => log.warn({ err }, 'Socket relay failed') }),
+      createAdapter(
+        asRelayPool(pool, () => signals.emit('relayResumed')),
+        { errorHandler: (err) => log.warn({ err }, 'Socket relay failed') },
+      ),
     );
   io.on('signal', (name: string, payload: unknown) => signals.emit(name, payload));
   return {

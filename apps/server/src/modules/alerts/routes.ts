@@ -7,11 +7,15 @@ import { countUnseen, listAlerts, markSeen } from './inbox';
 import { deliverAlerts } from './sending';
 
 export function routes(api: Api, ctx: Context): void {
-  ctx.realtime.onSignal('alertsSaved', (memberIds) => {
+  const deliver = (memberIds: string[]): void => {
     deliverAlerts(ctx, memberIds).catch((err) =>
       ctx.log.warn({ err }, 'Alerts wait for the next connection'),
     );
-  });
+  };
+  ctx.realtime.onSignal('alertsSaved', deliver);
+  ctx.realtime.onSignal('relayResumed', () =>
+    deliver([...ctx.realtime.io.sockets.sockets.values()].map((socket) => socket.data.id)),
+  );
 
   api.get(
     '/me/alerts',

@@ -13,6 +13,8 @@ const PASSING_SYSTEM_CODES = new Set([
   'EDQUOT',
   'EFBIG',
 ]);
+/** PostgreSQL has no code for a quota or a limit on file size. */
+const WRITE_REFUSED = /^could not (extend|write to) file/;
 /** pg and Kysely give these no code. */
 const LOST_CONNECTION =
   /^(Connection terminated|timeout exceeded when trying to connect|timeout expired|Query read timeout|Client (has encountered a connection error|was closed)|Postgres connection has been discarded|Cannot use a pool after|driver has already been destroyed)/;
@@ -24,6 +26,7 @@ export function isUnavailable(error: unknown): boolean {
   return (
     PASSING_SQL_STATE.test(code) ||
     PASSING_SYSTEM_CODES.has(code) ||
+    WRITE_REFUSED.test(error.message) ||
     LOST_CONNECTION.test(error.message) ||
     isUnavailable(error.cause)
   );
