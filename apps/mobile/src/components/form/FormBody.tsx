@@ -7,6 +7,9 @@ import type { FormHandle } from '@/hooks/form/useSavedForm';
 import { space } from '@/theme/tokens';
 import { WrongFields } from './FieldShell';
 
+/** Kept in view above the first error. */
+const HEADROOM = 120;
+
 interface Props<In extends FieldValues, Out> {
   form: FormHandle<In, Out>;
   scrollRef?: RefObject<ScrollView | null>;
@@ -33,7 +36,7 @@ export function FormBody<In extends FieldValues, Out>({
       let highest = Infinity;
       const reveal = (_x: number, y: number): void => {
         highest = Math.min(highest, y);
-        scrollRef.current?.scrollTo({ y: Math.max(0, highest - space.fields), animated: false });
+        scrollRef.current?.scrollTo({ y: Math.max(0, highest - HEADROOM), animated: false });
       };
       for (const field of wrong) if (body.current) field.measureLayout(body.current, reveal);
     });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { makeStyles } from '@/theme/makeStyles';
+import { Divider as PaperDivider } from 'react-native-paper';
 import { space } from '@/theme/tokens';
 
 interface StackProps extends ViewProps {
@@ -29,7 +29,7 @@ export function Row({ gap = 'sm', wrap, spread, top, style, ...props }: RowProps
 }
 
 export function Divider(): ReactNode {
-  return <View style={useThemed().divider} />;
+  return <PaperDivider bold />;
 }
 
 const gaps = StyleSheet.create(
@@ -42,4 +42,3 @@ const styles = StyleSheet.create({
   spread: { justifyContent: 'space-between' },
   top: { alignItems: 'flex-start' },
 });
-const useThemed = makeStyles(({ colors }) => ({ divider: { height: 1, backgroundColor: colors.border } }));

@@ -1,7 +1,16 @@
 import BottomSheet, { BottomSheetScrollView, BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Platform, Pressable, StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
+import {
+  type LayoutChangeEvent,
+  Modal,
+  Platform,
+  Pressable,
+  StyleSheet,
+  TextInput,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '@/theme/makeStyles';
@@ -13,6 +22,7 @@ import { Text } from './Text';
 import { TextInputKind } from './TextBox';
 import { Toasts } from './Toasts';
 
+const HANDLE_HEIGHT = 24;
 const SPRING = { damping: 40, stiffness: 420, mass: 1, overshootClamping: true };
 // The sheet's own input throws on blur in a browser.
 const SheetInput = Platform.OS === 'web' ? TextInput : BottomSheetTextInput;
@@ -34,51 +44,83 @@ export default function OpenSheet({ open, ...props }: SheetProps & { open: boole
   );
 }
 
-function Panel({ onClose, title, subtitle, footer, children }: SheetProps): ReactNode {
-  const { t } = useTranslation();
+function Panel({ onClose, footer, children, ...head }: SheetProps): ReactNode {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
+  const { snapPoints, measure } = useFittedHeight(useWindowDimensions().height * 0.92 - top);
   const foot = useMemo(() => ({ paddingBottom: bottom + 16 }), [bottom]);
   return (
     <GestureHandlerRootView style={styles.fill}>
-      <FadeIn style={styles.backdrop}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.fill} />
-      </FadeIn>
-      <View style={styles.column}>
+      {/* Takes the first focus: a browser would scroll to any control of the sheet, which starts off screen. */}
+      <View tabIndex={-1} style={styles.column}>
         <BottomSheet
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}
           enablePanDownToClose
           enableContentPanningGesture={Platform.OS !== 'web'}
+          enableDynamicSizing={false}
+          snapPoints={snapPoints}
           onClose={onClose}
           topInset={top}
-          maxDynamicContentSize={height * 0.92 - top}
           animationConfigs={SPRING}
           keyboardBlurBehavior="restore"
           backgroundComponent={null}
           handleComponent={Handle}
           style={styles.sheet}
         >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <TextInputKind value={SheetInput}>
-              <Row style={styles.head}>
-                <Column grow gap="xs">
-                  <Text role="heading" variant="subheading">
-                    {title}
-                  </Text>
-                  {!!subtitle && <Text color="muted">{subtitle}</Text>}
-                </Column>
-                <IconButton icon="close" label={t('close')} onPress={onClose} />
-              </Row>
-              <View style={styles.content}>{children}</View>
-              <View style={[styles.footer, foot]}>{footer}</View>
-            </TextInputKind>
-          </BottomSheetScrollView>
+          <TextInputKind value={SheetInput}>
+            <View onLayout={measure('head')}>
+              <Head {...head} onClose={onClose} />
+            </View>
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <View tabIndex={0} onLayout={measure('body')} style={styles.content}>
+                {children}
+              </View>
+            </BottomSheetScrollView>
+            <View onLayout={measure('foot')} style={[styles.footer, !footer && styles.bare, foot]}>
+              {footer}
+            </View>
+          </TextInputKind>
         </BottomSheet>
       </View>
+      <FadeIn style={styles.backdrop}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.fill} />
+      </FadeIn>
     </GestureHandlerRootView>
+  );
+}
+
+interface FittedHeight {
+  snapPoints: number[];
+  measure: (part: 'head' | 'body' | 'foot') => (event: LayoutChangeEvent) => void;
+}
+
+/** The library's own sizing measures only what scrolls, and the title and buttons stay put. */
+function useFittedHeight(limit: number): FittedHeight {
+  const [parts, setParts] = useState({ head: 56, body: 100, foot: 16 });
+  const height = Math.min(limit, Math.ceil(HANDLE_HEIGHT + parts.head + parts.body + parts.foot));
+  return {
+    snapPoints: useMemo(() => [height], [height]),
+    measure:
+      (part) =>
+      ({ nativeEvent: { layout } }) =>
+        setParts((known) => ({ ...known, [part]: layout.height })),
+  };
+}
+
+function Head({ title, subtitle, onClose }: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Row style={useStyles().head}>
+      <Column grow gap="xs">
+        <Text role="heading" variant="subheading">
+          {title}
+        </Text>
+        {!!subtitle && <Text color="muted">{subtitle}</Text>}
+      </Column>
+      <IconButton icon="close" label={t('close')} onPress={onClose} />
+    </Row>
   );
 }
 
@@ -89,7 +131,16 @@ function Handle(): ReactNode {
 const useStyles = makeStyles(({ colors, radius, space, size }) => ({
   fill: { flex: 1 },
   backdrop: { ...StyleSheet.absoluteFillObject, backgroundColor: colors.backdrop },
-  column: { flex: 1, width: '100%', maxWidth: size.column, alignSelf: 'center', pointerEvents: 'box-none' },
+  column: {
+    flex: 1,
+    zIndex: 1,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+    width: '100%',
+    maxWidth: size.column,
+    alignSelf: 'center',
+    pointerEvents: 'box-none',
+  },
   sheet: {
     borderTopStartRadius: radius.sheet,
     borderTopEndRadius: radius.sheet,
@@ -99,11 +150,12 @@ const useStyles = makeStyles(({ colors, radius, space, size }) => ({
     alignSelf: 'center',
     width: 38,
     height: 4,
-    marginVertical: space.cards,
+    marginVertical: (HANDLE_HEIGHT - 4) / 2,
     borderRadius: radius.round,
     backgroundColor: colors.outline,
   },
-  head: { paddingHorizontal: space.gutter, paddingBottom: space.md },
-  content: { gap: space.fields, paddingHorizontal: space.gutter },
-  footer: { gap: space.sm, paddingHorizontal: space.gutter, paddingTop: space.fields },
+  head: { paddingHorizontal: space.gutter, paddingBottom: space.sm },
+  content: { gap: space.fields, paddingVertical: space.xs, paddingHorizontal: space.gutter },
+  footer: { gap: space.sm, paddingHorizontal: space.gutter, paddingTop: space.md },
+  bare: { paddingTop: 0 },
 }));

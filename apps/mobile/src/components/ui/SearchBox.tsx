@@ -1,5 +1,6 @@
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useEvent } from '@/hooks/ui/useEvent';
 import { IconButton } from './IconButton';
 import { TextBox } from './TextBox';
 
@@ -21,7 +22,10 @@ export function SearchBox({ value, onChange, label, placeholder = label }: Props
   if (value !== given) {
     setGiven(value);
     // Our own text coming back must not undo what was typed since.
-    if (value !== sent) [setTyped, setSent].forEach((set) => set(value));
+    if (value.trim() !== sent.trim()) {
+      setTyped(value);
+      setSent(value);
+    }
   }
 
   const send = (text: string): void => {
@@ -29,12 +33,12 @@ export function SearchBox({ value, onChange, label, placeholder = label }: Props
     setSent(text);
     onChange(text);
   };
-  const sendTyped = useEffectEvent(() => send(typed));
+  const sendTyped = useEvent(() => send(typed));
   useEffect(() => {
     if (typed === sent) return;
-    const timer = setTimeout(() => sendTyped(), PAUSE_MS);
+    const timer = setTimeout(sendTyped, PAUSE_MS);
     return () => clearTimeout(timer);
-  }, [typed, sent]);
+  }, [typed, sent, sendTyped]);
 
   return (
     <TextBox

@@ -59,6 +59,8 @@ export function useAction<Input = void, Result = unknown>(
         return toast.retry(options.onRetry ?? (() => run(input)), online ? undefined : t('connectToPost'));
       if (options.inline) haptic('error');
       else toast.error(refusal.message);
+      // The record has gone or changed, so what the screen shows is out of date.
+      if (refusal.status === 404 || refusal.status === 409) refresh();
       options.onRefused?.(refusal);
     },
     onSettled: () => {

@@ -1,6 +1,7 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import uuid from 'react-native-uuid';
+import { useEvent } from '@/hooks/ui/useEvent';
 import { accountStorage } from '@/store/account-storage';
 import { differences } from './changes';
 
@@ -50,7 +51,7 @@ export function useDraft<In extends FieldValues, Out>(
     if (slot) void accountStorage.removeItem(slot).catch(ignore);
   };
 
-  const restore = useEffectEvent((draft: StoredDraft | null) => {
+  const restore = useEvent((draft: StoredDraft | null) => {
     const changes = differences(draft?.changes ?? {}, baseline.current);
     const changed = Object.keys(changes).length > 0;
     if (draft) key.current = draft.idempotencyKey;
@@ -58,16 +59,13 @@ export function useDraft<In extends FieldValues, Out>(
     setStatus(changed ? 'restored' : 'fresh');
   });
   useEffect(() => {
-    if (slot)
-      void readDraft(slot)
-        .catch(ignore)
-        .then((draft) => restore(draft));
-  }, [slot]);
+    if (slot) void readDraft(slot).catch(ignore).then(restore);
+  }, [slot, restore]);
 
   const { watch } = form;
   const reading = status === 'reading';
-  const onChange = useEffectEvent(() => void keep());
-  useEffect(() => (reading ? undefined : watch(() => onChange()).unsubscribe), [watch, reading]);
+  const onChange = useEvent(() => void keep());
+  useEffect(() => (reading ? undefined : watch(onChange).unsubscribe), [watch, reading, onChange]);
 
   return {
     status,

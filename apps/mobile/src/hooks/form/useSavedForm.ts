@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 import {
   type DefaultValues,
   type FieldPath,
@@ -8,6 +8,7 @@ import {
 } from 'react-hook-form';
 import type { z } from 'zod';
 import type { ApiError } from '@/api/errors';
+import { useEvent } from '@/hooks/ui/useEvent';
 import { haptic } from '@/platform/haptics';
 import { changedFields } from './changes';
 import { belongsTo, listErrors, ruleResolver } from './form-errors';
@@ -99,9 +100,9 @@ export function useSavedForm<In extends FieldValues, Out extends FieldValues, Re
 function useRecheck<In extends FieldValues, Out>(form: UseFormReturn<In, unknown, Out>): void {
   const { watch, formState } = form;
   const errors = listErrors(formState.errors);
-  const recheck = useEffectEvent((edited = '') => {
+  const recheck = useEvent((edited: string) => {
     const open = errors.filter(({ path, type }) => type !== 'server' || belongsTo(path, edited));
     if (open.length > 0) void form.trigger(open.map(({ path }) => path as FieldPath<In>));
   });
-  useEffect(() => watch((_values, { name }) => name && recheck(name)).unsubscribe, [watch]);
+  useEffect(() => watch((_values, { name }) => name && recheck(name)).unsubscribe, [watch, recheck]);
 }

@@ -1,0 +1,205 @@
+import { optional, calendarDate, text, wholeNumber } from '@community/domain/core';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { z } from 'zod';
+import { useSavedForm } from '@/hooks/form/useSavedForm';
+import { useSession } from '@/store/session';
+import { refused, renderKit, setOnline, settle, unreachable } from '../../../testing/render-kit';
+import { DateField } from './DateField';
+import { FormFrame } from './FormFrame';
+import { SteppedForm } from './SteppedForm';
+import { SwitchField } from './SwitchField';
+import { TagsField } from './TagsField';
+import { TextField } from './TextField';
+
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: () => null,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+jest.mock('expo-router', () => ({ useFocusEffect: jest.fn() }));
+
+const schema = z.object({
+  title: text(20),
+  units: wholeNumber(1, 10),
+  visible: z.boolean(),
+  tags: z.array(text(10)),
+  day: optional(calendarDate),
+});
+const BLANK = { title: '', units: '1', visible: false, tags: [], day: '' };
+const save = jest.fn();
+beforeEach(() => save.mockReset().mockResolvedValue({}));
+
+function Plain(defaults: Partial<z.input<typeof schema>>) {
+  const form = useSavedForm({ schema, defaults: { ...BLANK, ...defaults }, draftKey: 'test', save });
+  return (
+    <FormFrame form={form} title="Test" submitLabel="Post">
+      <TextField control={form.control} name="title" label="Title" />
+      <TextField name="units" label="Units" />
+      <SwitchField name="visible" label="Visible" />
+      <TagsField name="tags" label="Tags" />
+      <DateField name="day" label="Day" optional />
+    </FormFrame>
+  );
+}
+
+function Stepped() {
+  const form = useSavedForm({ schema, defaults: BLANK, save });
+  const step = (name: 'title' | 'units') => ({
+    eyebrow: 'Step',
+    title: `The ${name}`,
+    fields: [name],
+    content: <TextField name={name} label={name} />,
+  });
+  return <SteppedForm form={form} submitLabel="Post" steps={[step('title'), step('units')]} />;
+}
+
+async function type(label: string, value: string) {
+  fireEvent.changeText(screen.getByLabelText(label), value);
+  await settle();
+}
+async function press(name: string) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await settle();
+}
+const sent = (call: number) => ({ values: save.mock.calls[call][0], ...save.mock.calls[call][1] });
+
+it('shows a broken rule at its field until it is put right, and saves the parsed values', async () => {
+  await renderKit(<Plain title="Plasma" />);
+  await type('Units', '11');
+  await press('Post');
+  expect(screen.getByRole('alert')).toHaveTextContent('Enter 10 or less.');
+  expect(save).not.toHaveBeenCalled();
+  await type('Units', '৩');
+  expect(screen.queryByRole('alert')).toBeNull();
+  await press('Post');
+  expect(sent(0).values).toEqual({ title: 'Plasma', units: 3, visible: false, tags: [], day: null });
+});
+
+it.each([
+  ['a field', refused(400, 'invalid', 'Some details', { title: 'Taken.' }), 'Taken.'],
+  [
+    'a field that is not on the screen',
+    refused(400, 'invalid', 'Some details', { zone: 'No zone.' }),
+    'No zone.',
+  ],
+  ['the whole form', refused(409, 'openRequestLimit', 'Three are open.'), 'Three are open.'],
+])("shows the server's refusal of %s once", async (_what, refusal, message) => {
+  save.mockRejectedValue(refusal);
+  await renderKit(<Plain title="Plasma" />);
+  await press('Post');
+  expect(screen.getAllByText(message)).toHaveLength(1);
+  expect(screen.queryByText('Some details')).toBeNull();
+});
+
+it('offers a retry under the same key when the server is silent, and takes a new key after a save', async () => {
+  save.mockRejectedValueOnce(unreachable());
+  await renderKit(<Plain title="Plasma" />);
+  await press('Post');
+  await press('Retry');
+  await press('Post');
+  expect(sent(1).idempotencyKey).toBe(sent(0).idempotencyKey);
+  expect(sent(2).idempotencyKey).not.toBe(sent(0).idempotencyKey);
+});
+
+it('takes a new key when an earlier version was already saved', async () => {
+  save.mockRejectedValueOnce(refused(409, 'alreadySaved', 'Already saved.'));
+  await renderKit(<Plain title="Plasma" />);
+  await press('Post');
+  await press('Post');
+  expect(sent(1).idempotencyKey).not.toBe(sent(0).idempotencyKey);
+});
+
+it('sends once for a double tap', async () => {
+  await renderKit(<Plain title="Plasma" />);
+  fireEvent.press(screen.getByRole('button', { name: 'Post' }));
+  await press('Post');
+  expect(save).toHaveBeenCalledTimes(1);
+});
+
+it('keeps the draft and its key over a restart, until it is saved', async () => {
+  save.mockRejectedValueOnce(unreachable());
+  await renderKit(<Plain />);
+  await type('Title', 'Plasma');
+  await press('Post');
+  screen.unmount();
+  await renderKit(<Plain />);
+  await press('Post');
+  expect(sent(1)).toEqual(sent(0));
+  screen.unmount();
+  await renderKit(<Plain />);
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('');
+});
+
+it('shows a draft only to its own account, which can discard it', async () => {
+  const reopenAs = async (memberId: string) => {
+    screen.unmount();
+    useSession.setState({ memberId });
+    await renderKit(<Plain />);
+  };
+  await renderKit(<Plain />);
+  await type('Title', 'Private');
+  await reopenAs('second');
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('');
+  await reopenAs('first');
+  await press('Discard draft');
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('');
+  await reopenAs('first');
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('');
+});
+
+it('never lets a stale draft turn a switch back on', async () => {
+  await renderKit(<Plain title="Old" visible />);
+  await type('Title', 'New');
+  screen.unmount();
+  await renderKit(<Plain title="Old" visible={false} />);
+  await press('Post');
+  expect(sent(0).values.visible).toBe(false);
+  expect(sent(0).changed).toEqual({ title: 'New' });
+});
+
+it('says "Connect to post" offline, and posts nothing on reconnecting', async () => {
+  await renderKit(<Plain title="Plasma" />);
+  await setOnline(false);
+  expect(screen.getByText('Connect to post')).toBeOnTheScreen();
+  await press('Post');
+  await setOnline(true);
+  await settle();
+  expect(save).not.toHaveBeenCalled();
+});
+
+it('saves a tag that is still in the box, and no tag twice', async () => {
+  await renderKit(<Plain title="Plasma" />);
+  await type('Tags', 'C, c, C++,');
+  await type('Tags', 'G');
+  await type('Tags', 'Go');
+  await press('Post');
+  expect(sent(0).values.tags).toEqual(['C', 'C++', 'Go']);
+});
+
+it("takes a calendar date from the phone's picker", async () => {
+  const picked = new Date(2027, 2, 28, 0, 30);
+  await renderKit(<Plain title="Plasma" />);
+  await press('Day');
+  const picker =
+    Platform.OS === 'android'
+      ? jest.mocked(DateTimePickerAndroid.open).mock.calls[0]?.[0]
+      : screen.UNSAFE_getByProps({ display: 'inline' }).props;
+  await act(async () => picker.onChange({ type: 'set' }, picked));
+  await press('Post');
+  expect(sent(0).values.day).toBe('2027-03-28');
+});
+
+it('checks each step, and returns to the step that the server refuses', async () => {
+  save.mockRejectedValue(refused(400, 'invalid', 'Some details', { title: 'Taken.' }));
+  await renderKit(<Stepped />);
+  await press('Next');
+  expect(screen.getByText('Fill this in.')).toBeOnTheScreen();
+  await type('title', 'Plasma');
+  await press('Next');
+  expect(screen.getByText('2 / 2')).toBeOnTheScreen();
+  await press('Post');
+  expect(screen.getByLabelText('title')).toHaveDisplayValue('Plasma');
+  expect(screen.getByText('Taken.')).toBeOnTheScreen();
+});
