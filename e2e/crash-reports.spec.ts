@@ -2,9 +2,8 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
-import { startTestServer } from '../apps/server/testing/server';
-import { expect, test, WEB_DIR } from './support/fixtures';
-import { signedInState } from './support/signed-in';
+import { expect, test } from './support/fixtures';
+import { withOwnServer } from './support/own-server';
 
 const MARKERS = {
   name: 'Zahra Markername',
@@ -23,15 +22,10 @@ test('Sentry gets errors and failed calls with nothing of the member, and a cras
   });
   await once(receiver.listen(0, '127.0.0.1'), 'listening');
   const SENTRY_DSN = `http://key@127.0.0.1:${(receiver.address() as AddressInfo).port}/1`;
-  const server = await startTestServer({ webDir: WEB_DIR, env: { SENTRY_DSN } });
-  const member = await server.member({ displayName: MARKERS.name, contactPhone: `0${MARKERS.phone}` });
-  const context = await browser.newContext({
-    baseURL: server.url,
-    storageState: await signedInState(server, member.id),
-  });
   const received = (pattern: RegExp) => expect.poll(() => envelopes.join('\n')).toMatch(pattern);
-  try {
-    const page = await context.newPage();
+  await withOwnServer(browser, { SENTRY_DSN }, async (server, signIn) => {
+ const member = await server.member({ displayName: MARKERS.name, contactPhone: `0${MARKERS.phone}` });
+ const page = await signIn(member.id);
     await page.goto(`/settings/password?q=${MARKERS.query}`);
     await page.getByLabel('Current password').fill(MARKERS.typed);
     await page.getByLabel('New password').fill(MARKERS.typed);
@@ -52,9 +46,5 @@ test('Sentry gets errors and failed calls with nothing of the member, and a cras
 
     for (const marker of [...Object.values(MARKERS), member.id])
       expect(envelopes.join('\n')).not.toContain(marker);
-  } finally {
-    await context.close();
-    await server.close();
-    receiver.close();
-  }
+  }).finally(() => receiver.close());
 });

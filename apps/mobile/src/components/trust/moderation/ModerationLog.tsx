@@ -5,6 +5,7 @@ import { PagedList } from '@/components/list/PagedList';
 import { ListCard } from '@/components/ui/ListCard';
 import { Pill } from '@/components/ui/Pill';
 import { Empty } from '@/components/ui/States';
+import { Text } from '@/components/ui/Text';
 import { dateTimeText } from '@/config/format';
 import { useModerationLog } from '@/hooks/trust/useModeration';
 import type { Tone } from '@/theme/themes';
@@ -40,9 +41,11 @@ function EntryCard({ entry }: { entry: ModerationEntry }): ReactNode {
     <ListCard
       icon={TARGET_ICONS[entry.targetType]}
       tone="neutral"
-      title={`${t(`moderation.types.${entry.targetType}`)} · ${entry.ownerName ?? nobody}`}
-      subtitle={`${by} · ${dateTimeText(entry.createdAt)}`}
+      title={entry.ownerName ?? nobody}
+      subtitle={t(`moderation.types.${entry.targetType}`)}
       trailing={<Pill label={t(`moderation.actions.${entry.action}`)} tone={TONES[entry.action]} />}
-    />
+    >
+      <Text variant="meta" color="muted">{`${by} · ${dateTimeText(entry.createdAt)}`}</Text>
+    </ListCard>
   );
 }

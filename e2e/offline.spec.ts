@@ -1,0 +1,72 @@
+import { readdirSync } from 'node:fs';
+import type { Page, Response } from '@playwright/test';
+import { populate } from '../apps/server/src/demo/community/seed';
+import { expect, test } from './support/fixtures';
+import { withOwnServer } from './support/own-server';
+
+const ROUTES = new URL('../apps/mobile/app/(member)', import.meta.url);
+
+/** Every member screen that needs no record id, so that a new one joins this test by itself. */
+const PATHS = readdirSync(ROUTES, { recursive: true, encoding: 'utf8' })
+  .filter((file) => file.endsWith('.tsx') && !/_layout|\[/.test(file))
+  .map((file) => `/${file}`.replace(/\/\(\w+\)|(\/index)?\.tsx$/g, '') || '/');
+
+/** Opens a screen, and gives the first id in each page of a list that it fetched. */
+async function open(page: Page, path: string): Promise<string[]> {
+  const replies: Promise<{ items?: { id?: string }[]; pageSize?: number } | null>[] = [];
+  const listen = (reply: Response) => reply.url().includes('/api/') && replies.push(reply.json().catch(() => null));
+  page.on('response', listen);
+  await page.goto(path, { waitUntil: 'networkidle' });
+  await expect(page.getByRole('heading').first(), path).toBeVisible();
+  await page.waitForLoadState('networkidle');
+  page.off('response', listen);
+  return (await Promise.all(replies)).flatMap((body) => (body?.pageSize && body.items?.[0]?.id) || []);
+}
+
+async function isForm(page: Page): Promise<boolean> {
+  if (/\/(new|edit|register)$/.test(page.url())) return true;
+  return (await page.getByTestId('paged-list').count()) === 0 && (await page.getByRole('textbox').count()) > 0;
+}
+
+/** The app's files still load, as they do on a phone. */
+async function cutNetwork(page: Page): Promise<void> {
+  await page.route(/\/(api|socket\.io)\//, (route) => route.abort('internetdisconnected'));
+  await page.routeWebSocket(/./, (socket) => socket.close());
+  await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }));
+}
+
+test('With the network cut, every list shows its cached page and every form says "Connect to post"', async ({ browser }) => {
+  test.slow();
+  await withOwnServer(browser, { LIMIT_SCALE: '1000' }, async (server, signIn) => {
+    const community = await populate(server);
+    const ayesha = community.member('ayesha');
+    await ayesha.put(`/me/blocks/${community.member('lukas').id}`);
+    const page = await signIn(ayesha.id);
+    const shown = (text: string) => page.getByText(text, { exact: true }).filter({ visible: true });
+    const [lists, forms]: [string[], string[]] = [[], []];
+
+    for (const path of PATHS) {
+      const firstIds = await open(page, path);
+      if (await isForm(page)) {
+        forms.push(path);
+        await page.context().setOffline(true);
+        await expect.soft(shown('Connect to post'), path).toBeVisible();
+        await page.context().setOffline(false);
+      } else if (firstIds.length > 0) {
+        lists.push(path);
+        for (const id of firstIds) await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage)), path).toContain(id);
+      }
+    }
+    expect(forms).toContain('/settings/password');
+    expect(lists).toContain('/settings/blocked');
+
+    await cutNetwork(page);
+    for (const path of lists) {
+      await page.goto(path);
+      await expect.soft(shown('Offline').first(), path).toBeVisible();
+      await expect.soft(shown('Showing what was last loaded.').first(), path).toBeVisible();
+      await expect.soft(shown('This will load when you are connected again.'), path).toHaveCount(0);
+    }
+    console.log(forms, lists);
+  });
+});
