@@ -1,5 +1,5 @@
 import { readdirSync } from 'node:fs';
-import type { Page, Response } from '@playwright/test';
+import type { Page, Request } from '@playwright/test';
 import { populate } from '../apps/server/src/demo/community/seed';
 import { expect, test } from './support/fixtures';
 import { withOwnServer } from './support/own-server';
@@ -11,21 +11,33 @@ const PATHS = readdirSync(ROUTES, { recursive: true, encoding: 'utf8' })
   .filter((file) => file.endsWith('.tsx') && !/_layout|\[/.test(file))
   .map((file) => `/${file}`.replace(/\/\(\w+\)|(\/index)?\.tsx$/g, '') || '/');
 
-/** Opens a screen, and gives the first id in each page of a list that it fetched. */
+const QUIET_MS = 250;
+
+/** Opens a screen and lets its calls finish. Gives the first id of each list that it fetched. */
 async function open(page: Page, path: string): Promise<string[]> {
-  const replies: Promise<{ items?: { id?: string }[]; pageSize?: number } | null>[] = [];
-  const listen = (reply: Response) => reply.url().includes('/api/') && replies.push(reply.json().catch(() => null));
-  page.on('response', listen);
-  await page.goto(path, { waitUntil: 'networkidle' });
-  await expect(page.getByRole('heading').first(), path).toBeVisible();
-  await page.waitForLoadState('networkidle');
-  page.off('response', listen);
+  const replies: Promise<{ items?: { id?: string }[]; pageSize?: number } | undefined>[] = [];
+  const listen = (request: Request) =>
+    request.url().includes('/api/') &&
+    replies.push(
+      request
+        .response()
+        .then((reply) => reply?.json())
+        .catch(() => undefined),
+    );
+  page.on('request', listen);
+  await page.goto(path);
+  await expect(page.getByRole('main').first(), path).toBeVisible();
+  for (let seen = -1; seen < replies.length; await page.waitForTimeout(QUIET_MS))
+    seen = (await Promise.all(replies)).length;
+  page.off('request', listen);
   return (await Promise.all(replies)).flatMap((body) => (body?.pageSize && body.items?.[0]?.id) || []);
 }
 
 async function isForm(page: Page): Promise<boolean> {
-  if (/\/(new|edit|register)$/.test(page.url())) return true;
-  return (await page.getByTestId('paged-list').count()) === 0 && (await page.getByRole('textbox').count()) > 0;
+  const signs = page
+    .locator('[type=password]:visible')
+    .or(page.getByRole('progressbar', { name: /^Step 1/ }));
+  return /\/(new|edit)$/.test(page.url()) || (await signs.count()) > 0;
 }
 
 /** The app's files still load, as they do on a phone. */
@@ -35,7 +47,9 @@ async function cutNetwork(page: Page): Promise<void> {
   await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }));
 }
 
-test('With the network cut, every list shows its cached page and every form says "Connect to post"', async ({ browser }) => {
+test('With the network cut, every list shows its cached page and every form says "Connect to post"', async ({
+  browser,
+}) => {
   test.slow();
   await withOwnServer(browser, { LIMIT_SCALE: '1000' }, async (server, signIn) => {
     const community = await populate(server);
@@ -54,7 +68,8 @@ test('With the network cut, every list shows its cached page and every form says
         await page.context().setOffline(false);
       } else if (firstIds.length > 0) {
         lists.push(path);
-        for (const id of firstIds) await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage)), path).toContain(id);
+        for (const id of firstIds)
+          await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage)), path).toContain(id);
       }
     }
     expect(forms).toContain('/settings/password');
@@ -67,6 +82,5 @@ test('With the network cut, every list shows its cached page and every form says
       await expect.soft(shown('Showing what was last loaded.').first(), path).toBeVisible();
       await expect.soft(shown('This will load when you are connected again.'), path).toHaveCount(0);
     }
-    console.log(forms, lists);
   });
 });
