@@ -1,10 +1,6 @@
 import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
-import { register } from 'tsx/esm/api';
 import { LAUNCH_OPTIONS, PHONE } from './e2e/support/browser';
-
-// The tests run the server from its source, whose JSON imports Playwright's own loader refuses.
-register();
 
 export default defineConfig({
   testDir: 'e2e',

@@ -1,5 +1,6 @@
-import { router, useFocusEffect, useUnstableGlobalHref } from 'expo-router';
+import { router, useFocusEffect, useNavigation } from 'expo-router';
 import { useCallback, useEffect, useRef } from 'react';
+import { Platform } from 'react-native';
 
 import { keepLink, usePendingLink } from '@/store/pending-link';
 
@@ -19,10 +20,25 @@ const FIRST_SCREEN: Partial<Record<Stage, string>> = {
   member: '/',
 };
 
+interface Branch {
+  path?: string;
+  params?: object;
+  state?: { index?: number; routes: readonly Branch[] };
+}
+
+/**
+ * The link that asked for a route which was never drawn, and so has no address yet. A link that started the
+ * app ends a chain of states, and one that came later ends a chain of params.
+ */
+function linkBehind({ path, params, state }: Branch): string | undefined {
+  const next = state?.routes.at(state.index ?? -1) ?? params;
+  return path ?? (next && linkBehind(next));
+}
+
 /** Whether a route may be shown. If not, sends the person on, and keeps her link until she is a member. */
 export function useGuard(route: string): boolean {
   const stage = useStage();
-  const href = useUnstableGlobalHref();
+  const navigation = useNavigation();
   const link = usePendingLink();
   const allowed = (STAGE_OF_ROUTE[route] ?? stage) === stage;
   const wasAllowed = useRef(false);
@@ -38,12 +54,14 @@ export function useGuard(route: string): boolean {
       const first = FIRST_SCREEN[stage];
       if (allowed || !first || sentOn.current === stage) return;
       sentOn.current = stage;
+      const href = linkBehind({ state: navigation.getState() });
       // The screen on which a member signed out is no link for the next one to follow.
-      if (route === '(member)' && !wasAllowed.current && href !== '/') keepLink(href);
+      if (route === '(member)' && !wasAllowed.current && href && href !== '/') keepLink(href);
       const kept = stage === 'member' && link;
       if (router.canDismiss()) router.dismissAll();
-      router.replace(kept || first, { withAnchor: Boolean(kept) });
-    }, [allowed, stage, route, href, link]),
+      // Routes that load late have no anchor, so on the web the Back tile falls back to Home instead.
+      router.replace(kept || first, kept && Platform.OS !== 'web' ? { withAnchor: true } : undefined);
+    }, [allowed, stage, route, navigation, link]),
   );
 
   return allowed;

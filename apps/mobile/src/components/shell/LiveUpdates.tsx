@@ -1,0 +1,10 @@
+import type { ReactNode } from 'react';
+
+import { AlertBanner } from '@/components/alerts/AlertBanner';
+import { useLiveLink } from '@/hooks/session/useLiveLink';
+
+/** The socket and its banner. They load after sign-in, apart from the first download. */
+export default function LiveUpdates(): ReactNode {
+  useLiveLink();
+  return <AlertBanner />;
+}

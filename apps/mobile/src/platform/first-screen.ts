@@ -1,0 +1,2 @@
+// A phone has every screen in its one bundle, so there is nothing to arrange.
+export {};
