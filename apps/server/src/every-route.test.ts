@@ -1,10 +1,11 @@
 // These tests find routes in the OpenAPI document and tables in the database, so a new feature joins them by itself.
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
+import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 import { setModerator } from '#modules/moderation';
-import { ok, type Client, type Json, type Reply } from '#testing/client';
-import { readOperations, type Inputs, type Operation } from '#testing/openapi';
+import { allItems, ok, type Client, type Json, type Reply } from '#testing/client';
+import { readOperations, unbounded, type Inputs, type Operation } from '#testing/openapi';
 import { plantMember, SECRETS } from '#testing/planted-member';
 import { readEveryRow, type StoredRow } from '#testing/stored-rows';
 import { serverForFile } from '#testing/suite';
@@ -13,6 +14,7 @@ import { populate } from './demo/community/seed';
 const server = await serverForFile({ env: { LIMIT_SCALE: '1000' } });
 const community = await populate(server);
 const operations = await readOperations(server.signedOut);
+const KINDS = server.ctx.features.flatMap(({ reportable }) => reportable?.type ?? []).filter((type) => type !== 'user');
 const SLOW = { timeout: 120_000 };
 
 const { owner, records, photoFiles } = await plantMember(server, operations);
@@ -37,11 +39,33 @@ function variantsOf(operation: Operation, id: string): Inputs[] {
 
 const takesId = ({ fields }: Operation): boolean => Object.keys(fields.path).length > 0 || 'targetId' in fields.body;
 
+describe('every kind of post', () => {
+  it('is hidden by three reports from all but its owner, reviewed with blood requests first, and restored', async () => {
+    const [reader, ...reporters] = await Promise.all([1, 2, 3, 4].map(() => server.member()));
+    const moderator = server.actAs(community.member('emma').id);
+    const posts = KINDS.map((kind) => ({ kind, id: records[`POST /${kind}s`] })).reverse();
+    const statuses = (member?: Client): Promise<unknown[]> =>
+      Promise.all(posts.map(async ({ kind, id }) => (await member?.get(`/${kind}s/${id}`))?.status));
+    for (const { kind, id } of posts)
+      for (const reporter of reporters) await ok(reporter.post('/reports', { targetType: kind, targetId: id, reason: 'spam' }));
+    expect([await statuses(reader), await statuses(owner)]).toEqual([posts.map(() => 404), posts.map(() => 200)]);
+
+    const queue = await allItems(moderator, '/moderation/cases');
+    expect(queue[0].targetType).toBe('request');
+    for (const { id } of queue) await ok(moderator.post(`/moderation/cases/${id}/verdict`, { verdict: 'restore' }));
+    expect(await statuses(reader)).toEqual(posts.map(() => 200));
+  });
+});
+
 describe('every route', () => {
   it('is found, with a post of every kind to try it on', () => {
-    const kinds = server.ctx.features.flatMap(({ reportable }) => (reportable && reportable.type !== 'user' ? [reportable.type] : []));
     expect(operations.map(({ name }) => name)).toContain('POST /reports');
-    expect(Object.keys(records)).toEqual(expect.arrayContaining(kinds.map((kind) => `POST /${kind}s`)));
+    expect(Object.keys(records)).toEqual(expect.arrayContaining(KINDS.map((kind) => `POST /${kind}s`)));
+  });
+
+  it('states the length of every text and list that it takes', () => {
+    const open = operations.flatMap(({ name, fields }) => unbounded({ properties: { ...fields.query, ...fields.body } }, name));
+    expect(open).toEqual([]);
   });
 
   it('refuses a signed-out caller, or is public and shows no member', async () => {
@@ -123,6 +147,14 @@ function malformed({ fields, method }: Operation, inputs: Inputs): Inputs[][] {
 }
 
 describe('a purge', () => {
+  it('follows only foreign keys that have an index', async () => {
+    const { rows } = await sql<{ name: string }>`
+      select conname as name from pg_constraint
+      where contype = 'f' and confdeltype in ('c', 'n') and connamespace = current_schema()::regnamespace
+        and not exists (select from pg_index where indrelid = conrelid and indkey[0] = conkey[1])`.execute(server.ctx.db);
+    expect(rows).toEqual([]);
+  });
+
   it('leaves nothing of a member but her id, in any table or in the media folder', SLOW, async () => {
     const leaving = [owner, ...['ayesha', 'rafiq', 'nusrat', 'tanvir', 'emma'].map((name) => server.actAs(community.member(name).id))];
     const memberIds = leaving.map(({ id }) => id);

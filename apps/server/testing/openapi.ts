@@ -84,3 +84,14 @@ export async function readOperations(client: Client): Promise<Operation[]> {
     Object.entries(methods).map(([method, described]) => toOperation(template, method as keyof Client, described)),
   );
 }
+
+/** Where a JSON Schema takes text or a list of any length. */
+export function unbounded(schema: Json, path: string): string[] {
+  const { type, maxLength, maxItems, format, properties = {}, items, anyOf = [] } = schema;
+  const fixed = maxLength ?? maxItems ?? format ?? schema.enum ?? schema.const ?? schema.pattern;
+  return [
+    ...(['string', 'array'].includes(type) && fixed === undefined ? [path] : []),
+    ...Object.entries(properties).flatMap(([name, field]) => unbounded(field, `${path} ${name}`)),
+    ...[...anyOf, ...(items ? [items] : [])].flatMap((inner) => unbounded(inner, path)),
+  ];
+}

@@ -55,11 +55,13 @@ export const migrations = {
       code_challenge text not null,
       expires_at timestamptz not null
     );
+    create index on authorization_codes (member_id);
     create table reset_links (
       hash text primary key,
       member_id uuid not null references members on delete cascade,
       expires_at timestamptz not null
     );
+    create index on reset_links (member_id);
     create table recovery_codes (
       member_id uuid not null references members on delete cascade,
       hash text not null,
