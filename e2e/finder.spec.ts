@@ -98,7 +98,7 @@ test('A relative reveals a number, marks the call, finds it on her call list, an
   await page.getByRole('button', { name: /^Show .*Number/ }).click();
   await expect(page.getByText('+8801812345678')).toBeVisible();
   await page.getByRole('button', { name: 'Mark the call to Open Number' }).click();
-  await page.getByRole('checkbox', { name: 'No answer' }).click();
+  await page.getByRole('button', { name: 'No answer' }).click();
   await expect(page.getByText('No answer · just now')).toBeVisible();
 
   await page.getByRole('button', { name: 'Block Hidden Number' }).click();

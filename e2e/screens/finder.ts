@@ -36,7 +36,7 @@ export const tour: Tour = async ({ server, openAs, look }) => {
   await page.getByRole('button', { name: 'Mark the call to Farhana Akter' }).click();
   await expect(page.getByText('+8801812345678')).toBeVisible();
   await look(page, 'calling');
-  await page.getByRole('checkbox', { name: 'Coming' }).click();
+  await page.getByRole('button', { name: 'Coming' }).click();
 
   await page.getByRole('button', { name: 'Near me' }).click();
   await expect(page.getByRole('button', { name: 'Search here' })).toBeInViewport({ ratio: 1 });

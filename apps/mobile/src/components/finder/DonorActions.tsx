@@ -2,9 +2,10 @@ import type { CallHours } from '@community/domain/donors';
 import { CALL_MARKS, type CallMark } from '@community/domain/finder';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { RevealContact } from '@/components/contact/RevealContact';
 import { BlockAction } from '@/components/trust/BlockAction';
-import { Chip, ChipRow } from '@/components/ui/Chip';
+import { Button } from '@/components/ui/Button';
 import type { IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Layout';
@@ -32,9 +33,9 @@ export function DonorActions({ donor, action }: Props): ReactNode {
   const { marked, setMark, noteCall } = useCallMark(donor);
   const [marking, setMarking] = useState(false);
   const name = donor.displayName;
-  const choose = (mark: CallMark): void => {
+  const choose = (mark: CallMark | null): void => {
     setMarking(false);
-    setMark(mark === marked?.mark ? null : mark);
+    setMark(mark);
   };
   const call = (): void => {
     noteCall();
@@ -71,22 +72,28 @@ export function DonorActions({ donor, action }: Props): ReactNode {
         <BlockAction userId={donor.id} name={name} />
       </Row>
       {marking && (
-        <Column gap="xs">
+        <Column gap="sm">
           <Text variant="meta" color="muted">
             {t('mark.question')}
           </Text>
-          <ChipRow role="group" aria-label={t('mark.open', { name })}>
+          <Row wrap role="group" aria-label={t('mark.open', { name })}>
             {CALL_MARKS.map((mark) => (
-              <Chip
+              <Button
                 key={mark}
+                small
+                variant={mark === marked?.mark ? 'tinted' : 'secondary'}
+                icon={MARK_LOOKS[mark].icon}
                 label={t(`mark.${mark}`)}
-                selected={mark === marked?.mark}
                 onPress={() => choose(mark)}
+                style={styles.mark}
               />
             ))}
-          </ChipRow>
+          </Row>
+          {marked && <Button small variant="ghost" label={t('mark.remove')} onPress={() => choose(null)} />}
         </Column>
       )}
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ mark: { flexGrow: 1, flexBasis: '40%' } });

@@ -88,6 +88,7 @@ async function readScope<Row>(
   };
   if (!details) return runShape(ctx.db, shape, values);
   const [probe] = await runShape<Probe>(ctx.db, { ...shape, method: 'probe', withCards: false }, values);
+  if (probe?.found === 0) return [];
   if (probe && !probe.gave_up) {
     if (!circle || probe.found < shape.size) return runShape(ctx.db, shape, values);
     const chord = chordOf(Math.min(circle.radiusKm, (Number(probe.metres) + 1) / 1000));

@@ -44,8 +44,10 @@ export interface Probe {
   metres: number | null;
 }
 
-/** A probe gives up after this many donors for each one wanted. Below that density the index is quicker. */
-const PROBE_DEPTH = 100;
+/** A probe may pass this many donors for each one that it finds. Where they are scarcer, the index is quicker. */
+const PROBE_PACE = 100;
+/** It starts as if it had found this many. */
+const PROBE_CREDIT = 5;
 
 /** A parameter. The subquery hides its value from the planner, which then keeps one plan for the statement. */
 const slot = (name: Slot): RawBuilder<unknown> => sql`(select ${name}::${sql.raw(SLOT_TYPES[name])})`;
@@ -117,16 +119,18 @@ function walk(shape: Shape): RawBuilder<unknown> {
     order by metres, staleness, member_id limit ${sql.lit(shape.size)}`;
 }
 
-/** Walks until it has found enough donors, has run out of them, or gives up. Its one row is a `Probe`. */
+/** Walks until it has found enough donors, has run out of them, or falls behind. Its one row is a `Probe`. */
 function probe(shape: Shape): RawBuilder<unknown> {
-  const size = shape.size * PROBE_DEPTH;
+  const size = (shape.size + PROBE_CREDIT) * PROBE_PACE;
   const donors = stream({ ...shape, size }, sql`${wanted(shape)} as hit`, sql.raw(givesTo(shape.patient)));
+  const allowed = sql`(count(*) filter (where hit) over so_far + ${sql.lit(PROBE_CREDIT)}) * ${sql.lit(PROBE_PACE)}`;
   return sql`
-    select coalesce(bool_or(last), false) as gave_up, max(metres) as metres, count(*) as found from (
+    select coalesce(bool_or(behind), false) as gave_up, max(metres) as metres, count(*) as found from (
       select * from (
-        select *, row_number() over () = ${sql.lit(size)} as last from (${donors}) donors limit ${sql.lit(size)}
+        select *, count(*) over so_far >= ${allowed} as behind from (${donors}) donors
+        window so_far as (rows unbounded preceding)
       ) tried
-      where hit or last limit ${sql.lit(shape.size)}
+      where hit or behind limit ${sql.lit(shape.size)}
     ) hits`;
 }
 

@@ -45,6 +45,15 @@ function initialsOf(name: string): string {
   return words.length > 1 ? words.map((word) => word[0]).join('') : '';
 }
 
+/** An institute's words are common, and so is a year; the two together are rare. */
+const batchTerm = (year: number, word: string): string => `${year}${stemOf(word)}`;
+
+function educationTerms({ institute, batchYear }: Background['education'][number]): string[] {
+  const name = `${institute} ${initialsOf(institute)}`;
+  const batch = batchYear ? ['', ...wordsOf(name)].map((word) => batchTerm(batchYear, word)) : [];
+  return [...wordTerms('institute', name), ...batch];
+}
+
 /** The `terms` of a donor, from what others may see of her. */
 export function termsOf(donor: DonorFacts, { education, work }: Background, codes: string[]): string {
   const entries = [
@@ -59,10 +68,7 @@ export function termsOf(donor: DonorFacts, { education, work }: Background, code
       ...wordTerms('profession', donor.profession),
       ...wordTerms('other', `${donor.city} ${donor.note ?? ''}`),
     ],
-    ...education.map(({ institute, batchYear }) => [
-      ...wordTerms('institute', `${institute} ${initialsOf(institute)}`),
-      ...(batchYear ? [codeOf('batchYear', batchYear)] : []),
-    ]),
+    ...education.map(educationTerms),
     ...work.map(({ company }) => wordTerms('workplace', company)),
   ];
   return entries.flatMap((terms, at) => terms.map((term) => `'${term}':${at + 1}`)).join(' ');
@@ -110,20 +116,27 @@ function inAnyField(typed: string): TermQuery {
   return joined(typedWords(typed).map(anywhere), '&');
 }
 
+function studied({ institute, batchYear }: DonorFilters): TermQuery | null {
+  const atInstitute = institute ? inField('institute', institute) : null;
+  if (!batchYear) return atInstitute;
+  const inYear = whole(batchTerm(batchYear, ''));
+  if (!atInstitute) return inYear;
+  const both = inOneEntry([atInstitute, inYear]);
+  const stems = typedWords(institute ?? '').filter((word) => [...word].length >= STEM_LENGTH);
+  if (stems.length === 0) return both;
+  return { ...both, rough: stems.map((word) => `'${batchTerm(batchYear, word)}'`).join(' & ') };
+}
+
 /** The condition for a search's shared-detail filters; null when it has none. */
 export function detailsQuery(
   filters: DonorFilters,
   ownCodes: string[],
   country?: string | null,
 ): TermQuery | null {
-  const { q, institute, batchYear, profession, workplace, area, language, hasPhone, inCommon } = filters;
-  const studied = [
-    ...(institute ? [inField('institute', institute)] : []),
-    ...(batchYear ? [whole(codeOf('batchYear', batchYear))] : []),
-  ];
+  const { q, profession, workplace, area, language, hasPhone, inCommon } = filters;
   const parts = [
     q && inAnyField(q),
-    studied.length > 0 && inOneEntry(studied),
+    studied(filters),
     profession && inField('profession', profession),
     workplace && inField('workplace', workplace),
     area && inField('area', area),
