@@ -7,7 +7,7 @@ const ON_PHONES = ['apps/mobile/{app,src}/**', 'packages/domain/src/**'];
 
 const forbidImports = (files, ...patterns) => ({
   files,
-  ignores: TESTS,
+  ignores: [...TESTS, '**/*.js'],
   rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns }] },
 });
 const otherModule = (regex) => ({ regex, message: 'Reach another module through #modules/<name>.' });

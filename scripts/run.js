@@ -63,6 +63,7 @@ const TASKS = {
   bench: { builds: ['server'], program: 'bench/run.ts' },
   build: { builds: [], program: 'scripts/build.ts' },
   test: { builds: [], program: 'scripts/test.ts' },
+  fixtures: { builds: ['server'], program: 'scripts/fixtures.ts' },
   postgres: { builds: [], program: 'scripts/postgres.ts' },
 };
 

@@ -18,6 +18,11 @@ function vitest(project: string, env: Command['env'] = { TEST_DATABASE_URL: '' }
   return { run: ['vitest', 'run', '--project', project, `--maxWorkers=${HALF}`], env };
 }
 
+/** Tests of real server processes, from one folder of apps/server/system. */
+function system(folder: string): Command {
+  return { run: ['vitest', 'run', '--project', 'system', '--maxWorkers=1', `system/${folder}/`] };
+}
+
 async function testOnPostgres(): Promise<string> {
   const postgres = await startPostgres();
   return runQuietly(vitest('server', { TEST_DATABASE_URL: postgres.url })).finally(postgres.stop);
@@ -53,8 +58,11 @@ const STEPS: Step[] = [
   { name: 'web-build', needs: ['tiles'], cores: HALF, run: () => ensureBuilt('compressed') },
   { name: 'browser', needs: ['web-build', 'server-build'], cores: HALF, run: testInBrowser },
   step('server', ['server-build'], vitest('server'), HALF),
+  step('crashes', ['server-build'], system('embedded')),
   step('phone-builds', ['tiles'], EXPORT_FOR_PHONES, HALF),
   { name: 'server-on-postgres', needs: ['server-build'], cores: HALF, run: testOnPostgres },
+  step('several-servers', ['server-build'], system('postgres')),
+  step('package', ['web-build', 'server-build'], system('package')),
   step('app', ['tiles'], { run: ['jest', `--maxWorkers=${HALF}`], in: APP }, HALF),
   step('app-types', ['tiles'], { run: ['typescript'], in: APP }),
   step('types', ['server-build'], { run: ['typescript'] }),
@@ -67,7 +75,7 @@ const STEPS: Step[] = [
 
 function defaultSteps(): string[] {
   if (process.env.CI) ensurePostgres();
-  const left = findPostgres() ? ['outside'] : ['outside', 'server-on-postgres'];
+  const left = findPostgres() ? ['outside'] : ['outside', 'server-on-postgres', 'several-servers'];
   if (!findPostgres())
     console.log('PostgreSQL is not installed, so the server is tested on the embedded database only.');
   return STEPS.map(({ name }) => name).filter((name) => !left.includes(name));

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as pause } from 'node:timers/promises';
 import type pg from 'pg';
 import { connect, type DatabaseLog } from './connect';
 import { openEmbedded } from './embedded/open-embedded';
@@ -36,5 +37,12 @@ export function openPostgres(connectionString: string, log?: DatabaseLog): Datab
     },
     log,
   );
-  return { db, pool, close: async () => (pool.ending ? undefined : pool.end()) };
+  return { db, pool, close: () => drain(pool) };
+}
+
+/** An ending pool drops the queries that wait for a connection, such as a last signal to the other servers. */
+async function drain(pool: pg.Pool): Promise<void> {
+  do await pause(5);
+  while (pool.waitingCount > 0);
+  if (!pool.ending) await pool.end();
 }

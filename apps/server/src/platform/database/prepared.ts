@@ -32,7 +32,7 @@ export function withPreparedStatements(pool: pg.Pool): PostgresPool {
       const client = await pool.connect();
       const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
         client.query({ name: statementNames.get(text), text, values });
-      return { query, release: client.release } as PostgresPoolClient;
+      return { query, release: client.release } as unknown as PostgresPoolClient;
     },
   };
 }

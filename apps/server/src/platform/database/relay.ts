@@ -1,3 +1,4 @@
+import type { Socket } from 'node:net';
 import pg from 'pg';
 
 /**
@@ -9,6 +10,8 @@ export function asRelayPool(pool: pg.Pool, onListening: () => void): pg.Pool {
   async function connect(): Promise<pg.Client> {
     const client = new pg.Client(pool.options).on('error', () => undefined);
     await client.connect();
+    // An adapter that is closed while this connects never releases it, and it must not hold the process open.
+    (client.connection.stream as Socket).unref();
     client.once('drain', onListening);
     return Object.assign(client, { release: () => void client.end() });
   }
