@@ -1,28 +1,41 @@
+import { access, constants, mkdir } from 'node:fs/promises';
+import type { Logger } from 'pino';
 import { systemClock } from '#platform/clock';
 import { createContext, type Context } from '#platform/context';
 import { migrate } from '#platform/database/migrate';
 import { openDatabase, type Database } from '#platform/database/open';
-import { isUnavailable } from '#platform/database/unavailable';
 import { createLog } from '#platform/log';
 import { createRealtime } from '#platform/realtime';
 import type { Settings } from '#platform/settings';
 import { features, migrations } from '../features';
+
+/** Names the setting to look at when the folder or the database server cannot be used. */
+async function openChecked(settings: Settings, log: Logger): Promise<Database> {
+  const blame =
+    (setting: string) =>
+    (error: NodeJS.ErrnoException): never => {
+      throw new Error(`${setting}: ${error.message || error.code}`, { cause: error });
+    };
+  await mkdir(settings.dataDir, { recursive: true, mode: 0o700 })
+    .then(() => access(settings.dataDir, constants.W_OK))
+    .catch(blame('DATA_DIR'));
+  const database = await openDatabase(settings, log);
+  await database.pool?.query('select').catch(blame('DATABASE_URL'));
+  return database;
+}
 
 /** Opens the database that the settings name, and brings its tables up to date. */
 export async function openMigrated(
   settings: Settings,
   log = createLog(settings.logLevel),
 ): Promise<Database> {
-  const database = await openDatabase(settings, log);
+  const database = await openChecked(settings, log);
   try {
     await migrate(database.db, migrations);
     return database;
   } catch (error) {
     await database.close();
-    if (!settings.databaseUrl || !isUnavailable(error)) throw error;
-    throw new Error(`DATABASE_URL: PostgreSQL does not answer. ${(error as Error).message}`, {
-      cause: error,
-    });
+    throw error;
   }
 }
 

@@ -3,18 +3,29 @@ import { z } from 'zod';
 
 const list = z.string().transform((value) => value.split(',').map((item) => item.trim()));
 
+const port = { error: 'must be a whole number from 0 to 65535' };
+const origin = { error: 'must be an address without a path, such as https://network.example.org' };
+const proxy = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'uniquelocal'])], {
+  error: 'must list IP addresses or ranges, such as 127.0.0.1,10.0.0.0/8',
+});
+
 const environment = z
   .object({
-    PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+    PORT: z.coerce.number(port).int(port).min(0, port).max(65535, port).default(3000),
     HOST: z.string().default('127.0.0.1'),
-    PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
+    PUBLIC_URL: z
+      .url({ protocol: /^https?$/, ...origin })
+      .regex(/^\w+:\/\/[^/?#]+\/?$/, origin)
+      .optional(),
     DATA_DIR: z.string().default('data'),
     BACKUP_DIR: z.string().optional(),
-    DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
+    DATABASE_URL: z
+      .url({ protocol: /^postgres(ql)?$/, error: 'must look like postgres://user:password@host/database' })
+      .optional(),
     SENTRY_DSN: z.url().optional(),
     AUTH_REDIRECTS: list.pipe(z.array(z.url())).default([]),
     SUPPORT_CONTACT: z.string().optional(),
-    TRUSTED_PROXIES: list.default([]),
+    TRUSTED_PROXIES: list.pipe(z.array(proxy)).default([]),
     LIMIT_SCALE: z.coerce.number().positive().default(1),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   })
@@ -43,7 +54,6 @@ export type Settings = z.output<typeof environment>;
 export function readSettings(env: Record<string, string | undefined>): Settings {
   const result = environment.safeParse(Object.fromEntries(Object.entries(env).filter(([, value]) => value)));
   if (result.success) return result.data;
-  throw new Error(
-    result.error.issues.map(({ path, message }) => `${String(path[0])}: ${message}`).join('\n'),
-  );
+  const problems = result.error.issues.map(({ path, message }) => `${String(path[0])}: ${message}`);
+  throw new Error([...new Set(problems)].join('\n'));
 }
