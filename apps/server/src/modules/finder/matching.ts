@@ -97,8 +97,8 @@ async function readScope<Row>(
     if (rows.length === shape.size) return rows;
   }
   const place = placeCodes(criteria, shape.scope);
-  const rough = place ? `${details.rough} & ${anyCode(place).rough}` : details.rough;
-  return runShape(ctx.db, { ...shape, method: 'lookUp' }, { ...values, rough });
+  const region = (place ? anyCode(place) : details).rough;
+  return runShape(ctx.db, { ...shape, method: 'lookUp' }, { ...values, rough: details.rough, region });
 }
 
 async function match<Row>(

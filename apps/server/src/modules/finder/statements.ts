@@ -27,6 +27,7 @@ const SLOT_TYPES = {
   except: 'uuid[]',
   exact: 'tsquery',
   rough: 'tsquery',
+  region: 'tsquery',
   cityKey: 'text',
   centre: 'cube',
   chord: 'float8',
@@ -137,11 +138,13 @@ function probe(shape: Shape): RawBuilder<unknown> {
 /** `offset 0` keeps the other conditions away from the scan, which leaves it only an index on terms. */
 function lookUp(shape: Shape): RawBuilder<unknown> {
   const inCircle = shape.scope === 'circle';
+  // As a condition of its own, the region costs the index a third of what it would inside `rough`.
+  const region = shape.scope === 'anywhere' ? sql`true` : sql`terms @@ ${slot('region')}`;
   const groups = sql.raw(givesTo(shape.patient.endsWith('-') ? 'AB-' : 'AB+'));
   const place = sql`${inCircle ? METRES : sql`${slot('afterMetres')}`}, staleness, member_id`;
   return sql`
     select ${inCircle ? METRES : NO_METRES} as metres, ${columnsOf(shape)}
-    from (select * from donor_listings where terms @@ ${slot('rough')} and ${groups} offset 0) candidate
+    from (select * from donor_listings where terms @@ ${slot('rough')} and ${region} and ${groups} offset 0) candidate
     where ${WITHIN[shape.scope]} and ${wanted(shape)}
       and (${place}) > (${slot('afterMetres')}, ${slot('afterStaleness')}, ${slot('afterId')})
     order by metres, staleness, member_id limit ${sql.lit(shape.size)}`;
