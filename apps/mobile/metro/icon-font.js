@@ -4,7 +4,7 @@ const subsetFont = require('subset-font');
 
 const IONICONS = '@expo/vector-icons/build/vendor/react-native-vector-icons';
 const glyphs = require(`${IONICONS}/glyphmaps/Ionicons.json`);
-const APP = join(__dirname, '..');
+const APP = dirname(require.resolve('../package.json'));
 const OUTPUT = join(APP, 'src/generated/Ionicons.ttf');
 
 /** Every quoted word in the app's source, each with its `-outline` twin. */

@@ -5,15 +5,18 @@ const FOLDER = '_expo/static/js/web/';
 
 /**
  * Expo gathers every module that two screens share into one chunk, and loads it before anything else. That is
- * most of the app. This takes it out of index.html, and tells `platform/first-screen.web.ts` where it is.
+ * most of the app. This takes it out of index.html, and lists the chunks in `WEB_CHUNKS`.
  */
 function deferSharedChunk(artifacts) {
   const chunk = (prefix) =>
     artifacts.find(({ type, filename }) => type === 'js' && basename(filename).startsWith(prefix));
   const shared = chunk('__common');
   shared.metadata.isAsync = true;
-  chunk('__expo-metro-runtime').source +=
-    `\nglobalThis.SHARED_CHUNK=${JSON.stringify(`/${shared.filename}`)};`;
+  const screens = artifacts.filter(
+    ({ type, originFilename }) => type === 'js' && originFilename.startsWith('app/'),
+  );
+  const chunks = { shared: `/${shared.filename}`, screens: screens.map(({ filename }) => `/${filename}`) };
+  chunk('__expo-metro-runtime').source += `\nglobalThis.WEB_CHUNKS=${JSON.stringify(chunks)};`;
   return artifacts;
 }
 

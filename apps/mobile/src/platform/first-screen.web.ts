@@ -6,12 +6,12 @@ import '../../app/(member)/_layout';
 import '../../app/(member)/(tabs)/_layout';
 
 declare global {
-  /** The chunk of modules that several screens share. `metro/web-chunks.js` sets it in an exported build. */
-  var SHARED_CHUNK: string | undefined;
+  /** The chunk that screens share, and each screen's own. `metro/web-chunks.js` sets it in an exported build. */
+  var WEB_CHUNKS: { shared: string; screens: string[] } | undefined;
   var __loadBundleAsync: (path: string) => Promise<unknown>;
 }
 
 // Every later chunk may need the shared one, so the two load side by side.
 const load = globalThis.__loadBundleAsync;
-const shared = globalThis.SHARED_CHUNK;
+const shared = globalThis.WEB_CHUNKS?.shared;
 if (shared) globalThis.__loadBundleAsync = (path) => Promise.all([load(shared), load(path)]);

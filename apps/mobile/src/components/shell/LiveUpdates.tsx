@@ -1,10 +1,12 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 
 import { AlertBanner } from '@/components/alerts/AlertBanner';
 import { useLiveLink } from '@/hooks/session/useLiveLink';
+import { prefetchScreens } from '@/platform/prefetch';
 
 /** The socket and its banner. They load after sign-in, apart from the first download. */
 export default function LiveUpdates(): ReactNode {
   useLiveLink();
+  useEffect(prefetchScreens, []);
   return <AlertBanner />;
 }

@@ -4,13 +4,15 @@ import { useTranslation } from 'react-i18next';
 
 type WordingKey<Kind = AlertKind> = Kind extends `${infer Topic}:${infer News}` ? `${Topic}.${News}` : never;
 
+const ENDINGS = ['fulfilled', 'cancelled', 'expired'] as const;
+
 /** An alert's headline, and a second line made of the details that it came with. */
 export function useAlertWords({ kind, details, actorName }: InboxAlert): { title: string; detail: string } {
   const { t } = useTranslation('alerts');
   const group = details.bloodGroup ? bloodGroupLabel(details.bloodGroup) : '';
-  const title: string = t(kind.replace(':', '.') as WordingKey, {
+  const ending = kind === 'request:closed' && ENDINGS.find((status) => status === details.status);
+  const title: string = t(ending ? `request.${ending}` : (kind.replace(':', '.') as WordingKey), {
     replace: { group, name: actorName ?? t('someone'), target: t(`target.${details.targetType ?? 'user'}`) },
-    context: details.status as 'fulfilled',
   });
   const facts = [
     details.title,

@@ -1,0 +1,4 @@
+/** A phone has every screen already. */
+export function prefetchScreens(): () => void {
+  return () => {};
+}
