@@ -35,7 +35,7 @@ const children = [
   ),
   start(
     {
-      run: ['expo', 'start', `--port=${EXPO_PORT}`],
+      run: ['expo', 'start', `--port=${EXPO_PORT}`, lan ? '--lan' : '--localhost'],
       in: 'apps/mobile',
       env: { EXPO_PUBLIC_API_URL: serverUrl, REACT_NATIVE_PACKAGER_HOSTNAME: host },
     },

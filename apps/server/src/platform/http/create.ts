@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import compress from '@fastify/compress';
-import Fastify, { type FastifyBaseLogger } from 'fastify';
+import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
 import type { Context } from '../context';
 import { notFound } from '../errors';
 import type { Authenticate } from '../viewer';
@@ -49,7 +49,7 @@ export async function createHttp(ctx: Context, authenticate: Authenticate): Prom
   const { trustedProxies } = ctx.settings;
   const app: Api = Fastify({
     loggerInstance: ctx.log as FastifyBaseLogger,
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     genReqId: () => randomUUID(),
     bodyLimit: MAX_BODY_BYTES,
     trustProxy: trustedProxies.length > 0 && trustedProxies,
