@@ -6,7 +6,7 @@ import { expect, ok, test } from './support/fixtures';
 const viewport = { width: 390, height: 1800 };
 const cards = (page: Page): Locator => page.getByRole('button', { name: /Confirmed/ });
 
-test('Two taps find compatible donors nearby; shared details narrow them, and a reload keeps the search', async ({
+test('Choosing a group finds compatible donors nearby; shared details narrow them, and a reload keeps the search', async ({
   server,
   openAs,
 }) => {
@@ -20,11 +20,10 @@ test('Two taps find compatible donors nearby; shared details narrow them, and a 
   await addDonor(server, 'Wrong Group', { ...town.at(0), bloodGroup: 'B+' });
 
   const geolocation = { latitude: town.geo.lat + 0.0031, longitude: town.geo.lng };
-  const page = await openAs(me, '/blood', { viewport, permissions: ['geolocation'], geolocation });
+  const page = await openAs(me, '/donors', { viewport, permissions: ['geolocation'], geolocation });
   const asked: string[] = [];
   page.on('request', (request) => asked.push(request.url()));
-  await page.getByRole('button', { name: /Find donors/ }).click();
-  await page.getByRole('radio', { name: 'A+', exact: true }).last().click();
+  await page.getByRole('radio', { name: 'A+', exact: true }).click();
   await expect(cards(page)).toHaveCount(3);
   await expect(cards(page).filter({ hasText: 'Near Universal' })).toHaveText(/Compatible.*about 4 km/);
   await expect(cards(page).filter({ hasText: 'Far Classmate' })).toHaveText(

@@ -186,7 +186,7 @@ const search = fc.record({
   where: fc.record({ centre, radiusKm: oneOf(5, 25, 100, 100), home: city }),
   filters: fc.record({
     forPatient: sometimes(oneOf(...BLOOD_GROUPS, 'AB+' as const), 4),
-    bloodGroup: oneOf<BloodGroup | null>('O-', 'A+', null, null, null, null, null, null),
+    bloodGroup: oneOf<BloodGroup | null>('O-', 'A+', 'AB+', null, null, null, null, null, null),
     includeUnavailable: rarely(true, 4),
     profession: oneOf('teach', 'engineer', null, null, null),
     institute: oneOf('Dhaka University', 'university', null, null, null, null),

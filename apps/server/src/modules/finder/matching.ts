@@ -114,7 +114,7 @@ async function match<Row>(
     const shape: Shape = {
       scope,
       method: 'walk',
-      patient: bloodGroup ?? patient ?? 'AB+',
+      pool: bloodGroup === 'AB+' ? 'onlyAB+' : (bloodGroup ?? patient ?? 'AB+'),
       size: sizeFor(wanted),
       uses: conditionsOf(criteria),
       withCards,

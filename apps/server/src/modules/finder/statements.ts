@@ -1,10 +1,9 @@
-import type { BloodGroup } from '@community/domain/blood';
 import { EARTH_RADIUS_KM } from '@community/domain/core';
 import { sql, type CompiledQuery, type RawBuilder } from 'kysely';
 import { notBlocked } from '#modules/members';
 import { runPrepared } from '#platform/database/prepared';
 import type { Db } from '#platform/database/tables';
-import { givesTo } from './tables';
+import { broadPoolOf, inPool, type Pool } from './tables';
 
 /** All that changes a statement's text. */
 export interface Shape {
@@ -12,7 +11,7 @@ export interface Shape {
   scope: 'circle' | 'cityOnly' | 'city' | 'anywhere';
   /** `walk` reads donors in order, `lookUp` finds them by their terms and sorts, and `probe` tries a short walk. */
   method: 'walk' | 'lookUp' | 'probe';
-  patient: BloodGroup;
+  pool: Pool;
   size: number;
   /** The optional conditions in use. */
   uses: (keyof typeof CONDITIONS)[];
@@ -59,14 +58,19 @@ const CONDITIONS = {
   wantsAlerts: sql`wants_alerts`,
   except: sql`member_id <> all (${'except'}::uuid[])`,
   owner: notBlocked('ownerId' satisfies Slot, 'member_id'),
-  // Written as a function, the match cannot draw the planner away from the ordered indexes.
-  details: sql`ts_match_vq(terms, ${slot('exact')})`,
+  details: sql`terms @@ ${slot('exact')}`,
 };
 
 const CHORD = sql`(point <-> ${slot('centre')})`;
 /** Whole metres, so that places which are equally far compare as equal. */
 const METRES = sql`round(${sql.lit(2000 * EARTH_RADIUS_KM)} * asin(least(1, ${CHORD} / 2)))::int`;
 const NO_METRES = sql`null::int`;
+
+/**
+ * No limit, but the planner cannot know that. So it takes the plan that starts soonest, an ordered index scan,
+ * and moves no outer condition inside. Left to its estimates, it would sort a whole city to find 20 donors.
+ */
+const LAZILY = sql`limit (select null::int)`;
 
 const WITHIN = {
   circle: sql`${CHORD} <= ${slot('chord')}`,
@@ -75,9 +79,9 @@ const WITHIN = {
   anywhere: sql`true`,
 };
 
-function wanted({ patient, uses }: Shape): RawBuilder<unknown> {
-  const always = [sql.raw(givesTo(patient)), notBlocked('memberId' satisfies Slot, 'member_id')];
-  return sql.join([...always, ...uses.map((name) => CONDITIONS[name])], sql` and `);
+function wanted({ uses }: Shape): RawBuilder<unknown> {
+  const unblocked = notBlocked('memberId' satisfies Slot, 'member_id');
+  return sql.join([unblocked, ...uses.map((name) => CONDITIONS[name])], sql` and `);
 }
 
 function columnsOf({ withCards }: Shape): RawBuilder<unknown> {
@@ -91,18 +95,22 @@ function stream(shape: Shape, columns: RawBuilder<unknown>, where: RawBuilder<un
     place: RawBuilder<unknown>,
     afterStaleness: RawBuilder<unknown>,
   ): RawBuilder<unknown> => sql`
-    select ${columns} from donor_listings
-    where ${place} and (staleness, member_id) > (${afterStaleness}, ${slot('afterId')}) and ${where}
-    order by staleness, member_id limit ${sql.lit(shape.size)}`;
+    select ${columns} from (
+      select * from donor_listings
+      where ${place} and ${sql.raw(inPool(shape.pool))}
+        and (staleness, member_id) > (${afterStaleness}, ${slot('afterId')})
+      order by staleness, member_id ${LAZILY}
+    ) listed
+    where ${where} order by staleness, member_id limit ${sql.lit(shape.size)}`;
   if (shape.scope !== 'circle')
     return sql`select ${NO_METRES} as metres, * from (${inOrder(WITHIN[shape.scope], slot('afterStaleness'))}) donor`;
   const resumeAt = sql`case when cell.metres = ${slot('afterMetres')} then ${slot('afterStaleness')} else '-32768' end`;
-  // The box ends the index scan. A limit that is unknown, though it is none, asks for the plan that starts soonest.
+  // The box ends the index scan at the circle's edge.
   return sql`
     select cell.metres, donor.* from (
       select spot, ${METRES} as metres from donor_cells
       where point <@ (select cube_enlarge(${'centre'}::cube, ${'chord'}::float8, 3)) and ${WITHIN.circle}
-      order by ${CHORD} limit (select null::int)
+      order by ${CHORD} ${LAZILY}
     ) cell cross join lateral (${inOrder(sql`spot = cell.spot`, resumeAt)}) donor
     where cell.metres >= ${slot('afterMetres')}`;
 }
@@ -123,7 +131,7 @@ function walk(shape: Shape): RawBuilder<unknown> {
 /** Walks until it has found enough donors, has run out of them, or falls behind. Its one row is a `Probe`. */
 function probe(shape: Shape): RawBuilder<unknown> {
   const size = (shape.size + PROBE_CREDIT) * PROBE_PACE;
-  const donors = stream({ ...shape, size }, sql`${wanted(shape)} as hit`, sql.raw(givesTo(shape.patient)));
+  const donors = stream({ ...shape, size }, sql`${wanted(shape)} as hit`, sql`true`);
   const allowed = sql`(count(*) filter (where hit) over so_far + ${sql.lit(PROBE_CREDIT)}) * ${sql.lit(PROBE_PACE)}`;
   return sql`
     select coalesce(bool_or(behind), false) as gave_up, max(metres) as metres, count(*) as found from (
@@ -140,12 +148,12 @@ function lookUp(shape: Shape): RawBuilder<unknown> {
   const inCircle = shape.scope === 'circle';
   // As a condition of its own, the region costs the index a third of what it would inside `rough`.
   const region = shape.scope === 'anywhere' ? sql`true` : sql`terms @@ ${slot('region')}`;
-  const groups = sql.raw(givesTo(shape.patient.endsWith('-') ? 'AB-' : 'AB+'));
+  const groups = sql.raw(inPool(broadPoolOf(shape.pool)));
   const place = sql`${inCircle ? METRES : sql`${slot('afterMetres')}`}, staleness, member_id`;
   return sql`
     select ${inCircle ? METRES : NO_METRES} as metres, ${columnsOf(shape)}
     from (select * from donor_listings where terms @@ ${slot('rough')} and ${region} and ${groups} offset 0) candidate
-    where ${WITHIN[shape.scope]} and ${wanted(shape)}
+    where ${WITHIN[shape.scope]} and ${sql.raw(inPool(shape.pool))} and ${wanted(shape)}
       and (${place}) > (${slot('afterMetres')}, ${slot('afterStaleness')}, ${slot('afterId')})
     order by metres, staleness, member_id limit ${sql.lit(shape.size)}`;
 }
@@ -165,7 +173,7 @@ const statements = new Map<string, Statement>();
 
 /** Runs the statement of this shape, which is built only once. */
 export function runShape<Row>(db: Db, shape: Shape, values: Values): Promise<Row[]> {
-  const name = `${shape.scope} ${shape.method} ${shape.patient} ${shape.size} ${shape.withCards} ${shape.uses.join()}`;
+  const name = `${shape.scope} ${shape.method} ${shape.pool} ${shape.size} ${shape.withCards} ${shape.uses.join()}`;
   const statement = statements.get(name) ?? withSharedSlots(METHODS[shape.method](shape).compile(db));
   statements.set(name, statement);
   return runPrepared(db, { sql: statement.sql, parameters: statement.slots.map((slot) => values[slot]) });

@@ -31,18 +31,25 @@ declare module '#platform/database/tables' {
   }
 }
 
-/** The condition of a patient's partial indexes. A query repeats it as literals in order to use them. */
-export function givesTo(patient: BloodGroup): string {
-  return patient === 'AB+' ? 'true' : `blood_group in ('${donorGroupsFor(patient).join("', '")}')`;
+/** Donors with partial indexes of their own: those who can give to a patient's group, or the few who are AB+. */
+export type Pool = BloodGroup | 'onlyAB+';
+
+/** The condition of a pool's indexes. A query repeats it as literals in order to use them. */
+export function inPool(pool: Pool): string {
+  if (pool === 'AB+') return 'true';
+  return `blood_group in ('${(pool === 'onlyAB+' ? ['AB+'] : donorGroupsFor(pool)).join("', '")}')`;
 }
 
-const indexesFor = (patients: readonly BloodGroup[], definition: string): string =>
-  patients
-    .map((patient) => `create index on donor_listings ${definition} where ${givesTo(patient)};`)
-    .join('\n');
+/** Everyone, and two pools that are too small to find by passing over the rest. Less used indexes exist only for these. */
+const BROAD_POOLS = ['AB+', 'AB-', 'onlyAB+'] as const;
 
-/** Everyone, and the Rh-negative, who are too few to find by passing over the rest. */
-const ALL_AND_RARE = ['AB+', 'AB-'] as const;
+export function broadPoolOf(pool: Pool): (typeof BROAD_POOLS)[number] {
+  if (pool === 'onlyAB+') return pool;
+  return pool.endsWith('-') ? 'AB-' : 'AB+';
+}
+
+const indexesFor = (pools: readonly Pool[], definition: string): string =>
+  pools.map((pool) => `create index on donor_listings ${definition} where ${inPool(pool)};`).join('\n');
 
 export const migrations = {
   '0012-finder': sqlMigration(`
@@ -60,10 +67,10 @@ export const migrations = {
       card json not null,
       terms tsvector not null
     );
-    ${indexesFor(BLOOD_GROUPS, '(spot, staleness, member_id)')}
-    ${indexesFor(ALL_AND_RARE, '(city_key, staleness, member_id)')}
-    ${indexesFor(ALL_AND_RARE, '(staleness, member_id)')}
-    ${indexesFor(ALL_AND_RARE, 'using gin (terms) with (gin_pending_list_limit = 512)')}
+    ${indexesFor([...BLOOD_GROUPS, 'onlyAB+'], '(spot, staleness, member_id)')}
+    ${indexesFor(BROAD_POOLS, '(city_key, staleness, member_id)')}
+    ${indexesFor(BROAD_POOLS, '(staleness, member_id)')}
+    ${indexesFor(BROAD_POOLS, 'using gin (terms) with (gin_pending_list_limit = 512)')}
     create table donor_cells (spot text collate "C" primary key, point cube not null);
     create index on donor_cells using gist (point);
     create table call_marks (
