@@ -9,7 +9,7 @@ import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { TextAction } from '@/components/ui/TextAction';
 import { relativeText } from '@/config/format';
-import { TARGET_ICONS } from './icons';
+import { TARGET_ICONS, verdictLabel } from './wording';
 
 const SHORT_TEXT = 240;
 
@@ -39,9 +39,8 @@ export function CaseCard({ item, onChoose }: Props): ReactNode {
           small
           grow
           variant={verdict === 'restore' ? 'success' : 'tinted'}
-          label={t(
-            verdict === 'restore' && !item.hidden ? 'moderation.keep' : `moderation.verdicts.${verdict}`,
-          )}
+          label={verdictLabel(item, verdict)}
+          accessibilityLabel={`${verdictLabel(item, verdict)}: ${item.title}`}
           onPress={() => onChoose(verdict)}
         />
       ))}

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { dateTimeText } from '@/config/format';
 import { useModerationLog } from '@/hooks/trust/useModeration';
 import type { Tone } from '@/theme/themes';
-import { TARGET_ICONS } from './icons';
+import { TARGET_ICONS } from './wording';
 
 const TONES: Record<ModerationEntry['action'], Tone> = {
   hide: 'warning',

@@ -7,6 +7,7 @@ import { Empty } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { useReviewQueue, useVerdict } from '@/hooks/trust/useModeration';
 import { CaseCard } from './CaseCard';
+import { verdictLabel } from './wording';
 
 interface Choice {
   item: ReviewCase;
@@ -44,9 +45,7 @@ function VerdictSheet({ item, verdict, onClose }: Choice & { onClose: () => void
       onClose={onClose}
       title={t(`moderation.questions.${verdict}`, { name: item.ownerName })}
       message={t(`moderation.effects.${verdict}`)}
-      confirmLabel={t(
-        verdict === 'restore' && !item.hidden ? 'moderation.keep' : `moderation.verdicts.${verdict}`,
-      )}
+      confirmLabel={verdictLabel(item, verdict)}
       loading={decide.running}
       onConfirm={() => decide.run(verdict)}
     >
