@@ -34,6 +34,8 @@ test('A moderator restores a hidden member, and the record names her', async ({ 
   const page = await openAs(moderator, '/moderation');
   await page.getByRole('button', { name: `Restore: ${displayName}` }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Restore' }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page.getByText('Decision saved')).toBeVisible();
   await expect(page.getByText(displayName)).toHaveCount(0);
   await page.getByRole('tab', { name: 'Record' }).click();
   await expect(page.getByText('By Maya Moderator')).toBeVisible();

@@ -6,6 +6,9 @@ export interface ToastDetails {
   onRetry?: () => void;
 }
 
+/** The last toast without a retry, and when it ends. */
+let latest: { type: string; text1: string; until: number } | undefined;
+
 function show(
   type: 'success' | 'error',
   text1: string,
@@ -13,6 +16,7 @@ function show(
   props: ToastDetails = {},
 ): void {
   haptic(type);
+  latest = props.onRetry ? undefined : { type, text1, until: Date.now() + visibilityTime };
   Toast.show({ type, text1, visibilityTime, props });
 }
 
@@ -22,5 +26,13 @@ export const toast = {
   /** For a call that did not get through. */
   retry: (onRetry: () => void, message: string = i18n.t('unreachable')): void =>
     show('error', message, 12_000, { onRetry }),
-  hide: (): void => Toast.hide(),
+  hide: (): void => {
+    latest = undefined;
+    Toast.hide();
+  },
+  /** Shows the current toast again for the rest of its time, when the sheet that held it has closed. */
+  carryOver: (): void => {
+    const visibilityTime = (latest?.until ?? 0) - Date.now();
+    if (visibilityTime > 0) Toast.show({ ...latest, visibilityTime });
+  },
 };

@@ -35,6 +35,7 @@ const CARDS: ToastConfig = { success: whileShown, error: whileShown };
 
 /** Where toasts appear. The one mounted last gets them, so a sheet holds its own. */
 export function Toasts(): ReactNode {
+  useEffect(() => toast.carryOver, []);
   return <Toast config={CARDS} topOffset={useSafeAreaInsets().top + 10} />;
 }
 

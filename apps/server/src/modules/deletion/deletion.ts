@@ -24,11 +24,12 @@ function withdraw(ctx: Context, memberId: string): Promise<void> {
 
 /** Hides a member and her posts, ends her sign-ins, and queues her purge. */
 export async function requestDeletion(ctx: Context, memberId: string): Promise<DeletionReceipt> {
-  await withdraw(ctx, memberId);
-  // She is already hidden, and the purge writes to the ledger again.
+  // A full disk must not keep her visible, and the purge writes to the ledger again.
   await appendToLedger(ctx.settings, memberId).catch((err) =>
     ctx.log.error({ err }, 'The ledger was not written'),
   );
+  // Last, so that her app hears this answer before it learns that its sign-in has ended.
+  await withdraw(ctx, memberId);
   const purgeBy = new Date(ctx.clock.now().getTime() + PROMISED_WITHIN_MS).toISOString();
   return { id: memberId, status: 'deletionRequested', purgeBy };
 }
