@@ -10,7 +10,7 @@ export interface Field {
   hint?: MessageKey;
 }
 
-export interface Link {
+interface Link {
   /** A path below /api/auth that takes the same query, or an absolute one. */
   to: string;
   label: MessageKey;
