@@ -27,7 +27,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/favicon.png', themeColor: RED },
   plugins: [
-    ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],
+    ['expo-router', { sitemap: false }],
     [
       'expo-splash-screen',
       {

@@ -1,2 +1,1 @@
-import 'expo-router/entry';
-import '@/platform/first-screen';
+import '@/platform/start';

@@ -11,6 +11,11 @@ const UNUSED = [
   [/react-native-paper/, /MaterialCommunityIcons$/],
   [/react-native-qrcode-svg/, /^react-native-svg\/css$/],
   [/@sentry[\\/]browser/, /^@sentry-internal\/(replay|feedback)|\/feedback(Sync|Async)\.js$/],
+  [
+    /@sentry[\\/]core.*index\.js$/,
+    /\/(mcp-server|supabase|openai|vercel-ai|anthropic-ai|google-genai|langchain|langgraph)\b/,
+  ],
+  [/@sentry[\\/]react[\\/].*index\.js$/, /router|redux/],
 ];
 
 /** Babel writes these into its output, and Metro's own cache key knows none of them. */
@@ -30,6 +35,10 @@ module.exports = async () => {
 
   config.cacheVersion = cacheVersion();
   config.serializer.customSerializer = withWebChunks(config.serializer.customSerializer);
+  // In a browser a module runs when it is first used, which shortens the start.
+  config.transformer.getTransformOptions = async (_entries, { platform }) => ({
+    transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' },
+  });
   config.resolver.assetExts.push('zip');
   config.resolver.resolveRequest = (context, name, platform) => {
     const isUnused = ([importer, unused]) => unused.test(name) && importer.test(context.originModulePath);

@@ -59,7 +59,7 @@ export function useGuard(route: string): boolean {
       if (route === '(member)' && !wasAllowed.current && href && href !== '/') keepLink(href);
       const kept = stage === 'member' && link;
       if (router.canDismiss()) router.dismissAll();
-      // Routes that load late have no anchor, so on the web the Back tile falls back to Home instead.
+      // The web has no anchor, and would show the option in the address.
       router.replace(kept || first, kept && Platform.OS !== 'web' ? { withAnchor: true } : undefined);
     }, [allowed, stage, route, navigation, link]),
   );

@@ -1,9 +1,5 @@
-// Importing these routes puts them in the first download. Whatever they import comes too, so keep them light.
-import '../../app/_layout';
-import '../../app/(auth)/auth';
-import '../../app/(auth)/welcome';
-import '../../app/(member)/_layout';
-import '../../app/(member)/(tabs)/_layout';
+// Web only. Expo's side effects include the chunk loader that is wrapped here.
+import 'expo';
 
 declare global {
   /** The chunk that screens share, and each screen's own. `metro/web-chunks.js` sets it in an exported build. */
@@ -11,7 +7,7 @@ declare global {
   var __loadBundleAsync: (path: string) => Promise<unknown>;
 }
 
-// Every later chunk may need the shared one, so the two load side by side.
+// Any later chunk may need the shared one, so the two load side by side.
 const load = globalThis.__loadBundleAsync;
 const shared = globalThis.WEB_CHUNKS?.shared;
 if (shared) globalThis.__loadBundleAsync = (path) => Promise.all([load(shared), load(path)]);
