@@ -1,5 +1,6 @@
+import { randomBytes, randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { mkdtemp, readFile, rm, utimes } from 'node:fs/promises';
+import { mkdir, mkdtemp, readFile, rm, utimes, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { profileChanges } from '@community/domain/members';
@@ -30,6 +31,8 @@ export interface Installation {
   signUp(count: number): Promise<SignedIn[]>;
   rows(): Promise<Record<string, string[]>>;
   photos(): Promise<Record<string, string>>;
+  /** Puts a file among the photos, of which a backup knows nothing more. */
+  addPhoto(): Promise<void>;
   remove(): Promise<void>;
 }
 
@@ -90,6 +93,10 @@ export async function newInstallation(databaseUrl?: string): Promise<Installatio
       withInstallation(settings, (ctx) => Promise.all(Array.from({ length: count }, () => signUp(ctx)))),
     rows: () => withInstallation(settings, readRows),
     photos: () => readPhotos(join(dataDir, 'media')),
+    async addPhoto() {
+      await mkdir(join(dataDir, 'media'), { recursive: true });
+      await writeFile(join(dataDir, 'media', `${randomUUID()}.jpg`), randomBytes(20_000));
+    },
     async remove() {
       await Promise.all(servers.map((server) => server.stop('SIGKILL')));
       await rm(dataDir, { recursive: true, force: true });

@@ -1,4 +1,5 @@
 import { access, constants, mkdir } from 'node:fs/promises';
+import { setTimeout as pause } from 'node:timers/promises';
 import type { Logger } from 'pino';
 import { systemClock } from '#platform/clock';
 import { createContext, type Context } from '#platform/context';
@@ -8,6 +9,8 @@ import { createLog } from '#platform/log';
 import { createRealtime } from '#platform/realtime';
 import type { Settings } from '#platform/settings';
 import { features, migrations } from '../features';
+
+const RELAY_WAIT_MS = 5000;
 
 /** Names the setting to look at when the folder or the database server cannot be used. */
 async function openChecked(settings: Settings, log: Logger): Promise<Database> {
@@ -43,10 +46,15 @@ export async function openMigrated(
 export function contextOf(settings: Settings, database: Database): { ctx: Context; close(): Promise<void> } {
   const log = createLog('warn', process.stderr);
   const realtime = createRealtime(database.pool, log);
+  // The adapter lets go of its connection only if it was already listening.
+  const listening = database.pool && new Promise((resolve) => realtime.onSignal('relayResumed', resolve));
   const publicUrl = (): string => settings.publicUrl ?? `http://127.0.0.1:${settings.port}`;
   return {
     ctx: createContext(database.db, { clock: systemClock, settings, log, realtime, features, publicUrl }),
-    close: async () => realtime.io.sockets.adapter.close(),
+    async close() {
+      await Promise.race([listening, pause(RELAY_WAIT_MS, null, { ref: false })]);
+      await realtime.io.sockets.adapter.close();
+    },
   };
 }
 
