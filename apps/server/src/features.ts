@@ -15,6 +15,7 @@ import { moderationFeature } from '#modules/moderation';
 import { peopleFeature } from '#modules/people';
 import { placesFeature } from '#modules/places';
 import { requestsFeature } from '#modules/requests';
+import { resumesFeature } from '#modules/resumes';
 import { searchFeature } from '#modules/search';
 import { seekersFeature } from '#modules/seekers';
 import type { Feature } from '#platform/feature';
@@ -33,6 +34,7 @@ export const features: readonly Feature[] = [
   finderFeature,
   requestsFeature,
   seekersFeature,
+  resumesFeature,
   jobsFeature,
   candidatesFeature,
   eventsFeature,

@@ -11,6 +11,7 @@ import market from './market.json';
 import photos from './photos.json';
 import profile from './profile.json';
 import requests from './requests.json';
+import resume from './resume.json';
 import search from './search.json';
 import seeker from './seeker.json';
 import session from './session.json';
@@ -29,6 +30,7 @@ export default {
   photos,
   profile,
   requests,
+  resume,
   search,
   seeker,
   session,

@@ -10,6 +10,7 @@ import market from './market.json';
 import photos from './photos.json';
 import profile from './profile.json';
 import requests from './requests.json';
+import resume from './resume.json';
 import search from './search.json';
 import seeker from './seeker.json';
 import session from './session.json';
@@ -28,6 +29,7 @@ export default {
   photos,
   profile,
   requests,
+  resume,
   search,
   seeker,
   session,

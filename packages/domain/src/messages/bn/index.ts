@@ -4,6 +4,7 @@ import accounts from './accounts.json' with { type: 'json' };
 import donors from './donors.json' with { type: 'json' };
 import finder from './finder.json' with { type: 'json' };
 import requests from './requests.json' with { type: 'json' };
+import resumes from './resumes.json' with { type: 'json' };
 import seekers from './seekers.json' with { type: 'json' };
 import jobs from './jobs.json' with { type: 'json' };
 import search from './search.json' with { type: 'json' };
@@ -19,6 +20,7 @@ export default {
   donors,
   finder,
   requests,
+  resumes,
   seekers,
   jobs,
   search,

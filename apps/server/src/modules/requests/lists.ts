@@ -1,0 +1,110 @@
+import { patientGroupsFor } from '@community/domain/blood';
+import {
+  calendarDate,
+  EARTH_RADIUS_KM,
+  recordId,
+  type GeoPoint,
+  type Page,
+  type PageQuery,
+} from '@community/domain/core';
+import { ALERT_RADIUS_KM } from '@community/domain/finder';
+import type { RequestFilters, RequestSummary } from '@community/domain/requests';
+import { sql, type RawBuilder } from 'kysely';
+import { z } from 'zod';
+import { readDonor } from '#modules/donors';
+import { cityKeyOf } from '#modules/places';
+import type { Context } from '#platform/context';
+import { pageInTimeOrder, readPage, type TimeOrder } from '#platform/paging';
+import type { Viewer } from '#platform/viewer';
+import { isOpen, onShowTo, readableBy, selectSummaries, type SummaryQuery } from './queries';
+
+const NEWEST_FIRST: TimeOrder = { time: 'requests.createdAt', id: 'requests.id', direction: 'desc' };
+const REACH_IN_DEGREES = (ALERT_RADIUS_KM / EARTH_RADIUS_KM) * (180 / Math.PI);
+/** Stands in for an unknown distance, so that same-city requests without one come last. */
+const UNMEASURED_KM = 1000;
+
+const nearnessKey = z.tuple([z.number(), calendarDate, recordId]);
+
+/** The haversine distance of a request; null if it has no point. */
+function kmFrom({ lat, lng }: GeoPoint): RawBuilder<number | null> {
+  return sql`(case when lat is not null then ${2 * EARTH_RADIUS_KM}::float8 * asin(least(1, sqrt(
+    sind(round((lat - ${lat})::numeric, 9) / 2) ^ 2
+    + cosd(lat) * cosd(${lat}) * sind(round((lng - ${lng})::numeric, 9) / 2) ^ 2))) end)`;
+}
+
+/** The alerts' rule from the donor's side: the radius when both have a point, and otherwise the city. */
+function withinReach(cityKey: string, geo: GeoPoint | null): RawBuilder<boolean> {
+  if (!geo) return sql`city_key = ${cityKey}`;
+  return sql`((lat is null and city_key = ${cityKey}) or (
+    lat between ${geo.lat - REACH_IN_DEGREES} and ${geo.lat + REACH_IN_DEGREES}
+    and ${kmFrom(geo)} <= ${ALERT_RADIUS_KM}))`;
+}
+
+/** What a ready donor can answer: nearest first, then the soonest needed. */
+async function pageAnswerable(
+  ctx: Context,
+  viewer: Viewer,
+  open: SummaryQuery,
+  page: PageQuery,
+): Promise<Page<RequestSummary>> {
+  const donor = await readDonor(ctx, viewer.id);
+  return readPage(page, nearnessKey, async ({ after, offset, limit }) => {
+    if (donor?.status !== 'ready') return [];
+    const km = sql<number>`coalesce(${donor.geo ? kmFrom(donor.geo) : null}, ${UNMEASURED_KM}::float8)`;
+    const rest = after
+      ? open.where(
+          sql<boolean>`(${km}, needed_by, id) > (${after[0]}::float8, ${after[1]}::date, ${after[2]}::uuid)`,
+        )
+      : open;
+    const rows = await rest
+      .select(km.as('km'))
+      .where('ownerId', '<>', viewer.id)
+      .where('bloodGroup', 'in', patientGroupsFor(donor.bloodGroup))
+      .where(withinReach(cityKeyOf(donor.country, donor.city), donor.geo))
+      .orderBy('km')
+      .orderBy('neededBy')
+      .orderBy('id')
+      .offset(offset)
+      .limit(limit)
+      .execute();
+    return rows.map(({ km, ...item }) => ({
+      item,
+      key: [km, item.neededBy, item.id] as z.output<typeof nearnessKey>,
+    }));
+  });
+}
+
+function selectFiltered(ctx: Context, viewer: Viewer, filters: RequestFilters): SummaryQuery {
+  const { bloodGroup, city, country, status } = filters;
+  let query = selectSummaries(ctx, viewer.id);
+  if (status) query = query.where(isOpen(ctx));
+  if (bloodGroup) query = query.where('bloodGroup', '=', bloodGroup);
+  if (city) return query.where('cityKey', '=', cityKeyOf(country ?? viewer.country, city));
+  return country ? query.where('country', '=', country) : query;
+}
+
+export function listRequests(
+  ctx: Context,
+  viewer: Viewer,
+  filters: RequestFilters,
+): Promise<Page<RequestSummary>> {
+  const requests = selectFiltered(ctx, viewer, filters);
+  const open = requests.where(isOpen(ctx)).where(onShowTo(viewer.id));
+  switch (filters.view) {
+    case 'answerable':
+      return pageAnswerable(ctx, viewer, open, filters);
+    case 'mine':
+      return pageInTimeOrder(requests.where('ownerId', '=', viewer.id), NEWEST_FIRST, filters);
+    case 'offers':
+      return pageInTimeOrder(
+        requests
+          .innerJoin('responses', 'responses.requestId', 'requests.id')
+          .where('responses.donorId', '=', viewer.id)
+          .where(readableBy(viewer.id)),
+        { time: 'responses.createdAt', id: 'responses.id', direction: 'desc' },
+        filters,
+      );
+    default:
+      return pageInTimeOrder(open, NEWEST_FIRST, filters);
+  }
+}
