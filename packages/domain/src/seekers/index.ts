@@ -1,0 +1,4 @@
+export * from './completeness';
+export * from './input';
+export * from './replies';
+export * from './skills';

@@ -1,0 +1,62 @@
+import { fold } from '../core';
+
+/** Well-known skills: the usual name, then other names that people type. */
+// prettier-ignore
+const KNOWN_SKILLS: [name: string, ...aliases: string[]][] = [
+  ['JavaScript', 'JS', 'ECMAScript', 'ES6'], ['TypeScript', 'TS'], ['Python', 'Python3'], ['Java'], ['C'],
+  ['C++', 'cpp'], ['C#', 'C Sharp'], ['.NET', 'dotnet'], ['Go', 'Golang'], ['Rust'], ['PHP'], ['Ruby'],
+  ['Kotlin'], ['Swift'], ['Objective-C', 'ObjC'], ['R'], ['SQL'], ['PostgreSQL', 'Postgres', 'psql'], ['MySQL'],
+  ['MongoDB', 'Mongo'], ['HTML', 'HTML5'], ['CSS', 'CSS3'], ['React', 'React.js'], ['React Native'],
+  ['Vue', 'Vue.js'], ['Angular'], ['Node.js', 'Node'], ['Django'], ['Laravel'], ['Ruby on Rails', 'Rails'],
+  ['Flutter'], ['Android'], ['iOS'], ['Git'], ['Linux'], ['Docker'], ['Kubernetes', 'k8s'],
+  ['AWS', 'Amazon Web Services'], ['Machine learning', 'ML'], ['Data analysis', 'Data analytics'],
+  ['Software testing'], ['Excel', 'MS Excel', 'Microsoft Excel', 'এক্সেল'], ['Word', 'MS Word', 'Microsoft Word'],
+  ['PowerPoint', 'MS PowerPoint'], ['Power BI'], ['Data entry', 'ডেটা এন্ট্রি'], ['Accounting', 'হিসাবরক্ষণ'],
+  ['Bookkeeping'], ['Auditing'], ['Payroll'], ['Tally'], ['Project management'], ['Recruitment', 'Recruiting'],
+  ['Customer service', 'Customer support', 'গ্রাহক সেবা'], ['Sales', 'বিক্রয়'], ['Negotiation'],
+  ['Digital marketing', 'ডিজিটাল মার্কেটিং'], ['SEO', 'Search engine optimization', 'Search engine optimisation'],
+  ['Copywriting'], ['Translation', 'অনুবাদ'], ['Public speaking'], ['Graphic design', 'গ্রাফিক ডিজাইন'],
+  ['UX design', 'UX'], ['Figma'], ['Photoshop', 'Adobe Photoshop'], ['Illustrator', 'Adobe Illustrator'],
+  ['Video editing'], ['Photography'], ['AutoCAD'], ['MATLAB'], ['Teaching', 'শিক্ষকতা'], ['Lesson planning'],
+  ['Tutoring'], ['Research'], ['Nursing', 'নার্সিং'], ['Patient care'], ['First aid', 'প্রাথমিক চিকিৎসা'],
+  ['Phlebotomy'], ['Pharmacy'], ['Driving', 'ড্রাইভিং'], ['Cooking', 'রান্না'], ['Sewing', 'সেলাই'], ['Welding'],
+  ['Plumbing'], ['Electrical wiring'], ['Merchandising'], ['Quality control', 'QC'], ['Logistics'], ['Fundraising'],
+];
+
+/** Spaces, hyphens and dots after a letter tell no skills apart. `+`, `#` and a version's dot do. */
+function spelling(written: string): string {
+  return (
+    fold(written)
+      .replace(/\u266F/g, '#')
+      .replace(/(\p{L})\./gu, '$1')
+      .replace(/[\s_-]/g, '') || fold(written)
+  );
+}
+
+const USUAL_NAMES = new Map(
+  KNOWN_SKILLS.flatMap((names) => names.map((name) => [spelling(name), names[0]] as const)),
+);
+
+/** A known skill's usual name; any other as it was written. */
+export function skillName(written: string): string {
+  return USUAL_NAMES.get(spelling(written)) ?? written;
+}
+
+/** The form in which skills are matched: `JS` and `javascript` share one, and C, C++ and C# do not. */
+export function skillKey(written: string): string {
+  return spelling(skillName(written));
+}
+
+/** Keeps the first spelling of each skill. */
+export function distinctSkills(skills: string[]): string[] {
+  const keys = skills.map(skillKey);
+  return skills.filter((skill, at) => keys.indexOf(skillKey(skill)) === at);
+}
+
+/** Known skills that start with what was typed, in any of their names. No member's skill is ever suggested. */
+export function findSkills(typed: string): string[] {
+  const start = spelling(typed);
+  const names = [...USUAL_NAMES].flatMap(([key, name]) => (key.startsWith(start) ? [name] : []));
+  const exact = USUAL_NAMES.get(start);
+  return [...new Set(exact ? [exact, ...names] : names)];
+}
