@@ -24,8 +24,8 @@ test('Sentry gets errors and failed calls with nothing of the member, and a cras
   const SENTRY_DSN = `http://key@127.0.0.1:${(receiver.address() as AddressInfo).port}/1`;
   const received = (pattern: RegExp) => expect.poll(() => envelopes.join('\n')).toMatch(pattern);
   await withOwnServer(browser, { SENTRY_DSN }, async (server, signIn) => {
- const member = await server.member({ displayName: MARKERS.name, contactPhone: `0${MARKERS.phone}` });
- const page = await signIn(member.id);
+    const member = await server.member({ displayName: MARKERS.name, contactPhone: `0${MARKERS.phone}` });
+    const page = await signIn(member.id);
     await page.goto(`/settings/password?q=${MARKERS.query}`);
     await page.getByLabel('Current password').fill(MARKERS.typed);
     await page.getByLabel('New password').fill(MARKERS.typed);

@@ -13,7 +13,10 @@ export async function withOwnServer(
   const pages: Page[] = [];
   try {
     await run(server, async (memberId) => {
-      const page = await browser.newPage({ baseURL: server.url, storageState: await signedInState(server, memberId) });
+      const page = await browser.newPage({
+        baseURL: server.url,
+        storageState: await signedInState(server, memberId),
+      });
       pages.push(page);
       return page;
     });

@@ -52,17 +52,26 @@ function sampleOf(schema: Json, name: string, id: string): Json {
 }
 
 function toOperation(template: string, method: keyof Client, described: Json): Operation {
-  const parameters = (place: string): Json[] => (described.parameters ?? []).filter((each: Json) => each.in === place);
-  const schemas = (list: Json[]): Values => Object.fromEntries(list.map(({ name, schema }) => [name, schema]));
+  const parameters = (place: string): Json[] =>
+    (described.parameters ?? []).filter((each: Json) => each.in === place);
+  const schemas = (list: Json[]): Values =>
+    Object.fromEntries(list.map(({ name, schema }) => [name, schema]));
   const samples = (list: Json[], id: string): Values =>
-    Object.fromEntries(list.filter(({ required }) => required).map(({ name, schema }) => [name, sampleOf(schema, name, id)]));
-  const [mediaType, content]: [string?, Json?] = Object.entries(described.requestBody?.content ?? {})[0] ?? [];
+    Object.fromEntries(
+      list.filter(({ required }) => required).map(({ name, schema }) => [name, sampleOf(schema, name, id)]),
+    );
+  const [mediaType, content]: [string?, Json?] =
+    Object.entries(described.requestBody?.content ?? {})[0] ?? [];
   const path = template.replace(/^\/api/, '');
   return {
     name: `${method.toUpperCase()} ${path}`,
     method,
     isPublic: described.security.length === 0,
-    fields: { path: schemas(parameters('path')), query: schemas(parameters('query')), body: content?.schema.properties ?? {} },
+    fields: {
+      path: schemas(parameters('path')),
+      query: schemas(parameters('query')),
+      body: content?.schema.properties ?? {},
+    },
     sample: (id) => ({
       path: samples(parameters('path'), id),
       query: samples(parameters('query'), id),
@@ -81,7 +90,9 @@ function toOperation(template: string, method: keyof Client, described: Json): O
 export async function readOperations(client: Client): Promise<Operation[]> {
   const { paths } = await ok(client.get('/openapi.json'));
   return Object.entries<Json>(paths).flatMap(([template, methods]) =>
-    Object.entries(methods).map(([method, described]) => toOperation(template, method as keyof Client, described)),
+    Object.entries(methods).map(([method, described]) =>
+      toOperation(template, method as keyof Client, described),
+    ),
   );
 }
 

@@ -45,7 +45,9 @@ async function filesIn(folder: string): Promise<string[]> {
 /** Gives her a profile photo, and returns the files that this left on the disk. */
 async function addPhoto({ ctx }: TestServer, owner: TestMember): Promise<string[]> {
   const before = await filesIn(ctx.settings.dataDir);
-  const jpeg = await sharp({ create: { width: 60, height: 60, channels: 3, background: 'red' } }).jpeg().toBuffer();
+  const jpeg = await sharp({ create: { width: 60, height: 60, channels: 3, background: 'red' } })
+    .jpeg()
+    .toBuffer();
   const form = new FormData();
   form.set('file', new Blob([new Uint8Array(jpeg)], { type: 'image/jpeg' }), 'photo.jpg');
   await ok(owner.patch('/me', { photoUrl: (await ok(owner.post('/media', form))).url }));
@@ -54,9 +56,16 @@ async function addPhoto({ ctx }: TestServer, owner: TestMember): Promise<string[
 
 /** A member with marked private data, and one of each record that the API's description lets her create. */
 export async function plantMember(server: TestServer, operations: Operation[]): Promise<Planted> {
-  const profile = { displayName: 'Zyxa Quillon', geo: HOME, contactPhone: SECRETS.phone, contactEmail: SECRETS.email };
+  const profile = {
+    displayName: 'Zyxa Quillon',
+    geo: HOME,
+    contactPhone: SECRETS.phone,
+    contactEmail: SECRETS.email,
+  };
   const [owner, other] = [await server.member(profile), await server.member()];
-  const creates = operations.filter(({ name, fields }) => /^(POST|PUT) \/(me\/)?[a-z]+$/.test(name) && Object.keys(fields.body).length > 0);
+  const creates = operations.filter(
+    ({ name, fields }) => /^(POST|PUT) \/(me\/)?[a-z]+$/.test(name) && Object.keys(fields.body).length > 0,
+  );
   const records: Planted['records'] = {};
   for (const { name, sample, call } of creates) {
     const inputs = sample(other.id);

@@ -14,7 +14,8 @@ export async function readEveryRow({ db }: Context): Promise<StoredRow[]> {
   const tables = await sql<{ name: string }>`
     select tablename as name from pg_tables where schemaname = current_schema()`.execute(db);
   const selects = tables.rows.map(
-    ({ name }) => sql`select ${sql.lit(name)} as "table", to_json(stored)::text as text from ${sql.table(name)} stored`,
+    ({ name }) =>
+      sql`select ${sql.lit(name)} as "table", to_json(stored)::text as text from ${sql.table(name)} stored`,
   );
   const { rows } = await sql<Omit<StoredRow, 'values'>>`${sql.join(selects, sql` union all `)}`.execute(db);
   return rows.map((row) => ({ ...row, values: JSON.parse(row.text) }));

@@ -34,7 +34,8 @@ export const signUpForm = z
     username: newUsername,
     password: newPassword,
     terms: z
-      .string({ error: rule('accounts.termsNeeded') }).max(20)
+      .string({ error: rule('accounts.termsNeeded') })
+      .max(20)
       .refine((ticked) => !/^(|false|off|0)$/.test(ticked), {
         error: rule('accounts.termsNeeded'),
       }),

@@ -26,7 +26,12 @@ export function RecoveryOffer(): ReactNode {
         </Column>
         <IconButton plain icon="close" label={t('recovery.offerDismiss')} onPress={dismiss} />
       </Row>
-      <Button small variant="secondary" label={t('recovery.offerAccept')} onPress={() => router.push('/settings/recovery')} />
+      <Button
+        small
+        variant="secondary"
+        label={t('recovery.offerAccept')}
+        onPress={() => router.push('/settings/recovery')}
+      />
     </Card>
   );
 }

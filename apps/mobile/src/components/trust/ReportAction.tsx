@@ -22,7 +22,8 @@ export function ReportAction(target: ReportTarget): ReactNode {
 function ReportSheet({ target, onClose }: { target: ReportTarget; onClose: () => void }): ReactNode {
   const { t } = useTranslation('trust');
   const form = useReportForm(target, onClose);
-  const aboutBlood = target.targetType === 'user' || target.targetType === 'request' || target.targetType === 'listing';
+  const aboutBlood =
+    target.targetType === 'user' || target.targetType === 'request' || target.targetType === 'listing';
   const reasons = REPORT_REASONS.filter((reason) => aboutBlood || reason !== 'sellingBlood');
   return (
     <FormSheet

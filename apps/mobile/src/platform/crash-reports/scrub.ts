@@ -25,7 +25,18 @@ function scrubException({ type, mechanism, stacktrace }: Exception): Exception {
 
 /** Builds the event anew from the parts that are known to be impersonal. */
 export function scrub(event: ErrorEvent): ErrorEvent {
-  const { type, event_id, timestamp, level, platform, release, environment, sdk, exception, tags = {} } = event;
+  const {
+    type,
+    event_id,
+    timestamp,
+    level,
+    platform,
+    release,
+    environment,
+    sdk,
+    exception,
+    tags = {},
+  } = event;
   const common = { type, event_id, timestamp, level, platform, release, environment, sdk };
   if (!tags.route) return { ...common, exception: { values: exception?.values?.map(scrubException) } };
   const message = `${String(tags.route)} failed with ${String(tags.status)}`;

@@ -12,5 +12,7 @@ export const TARGET_ICONS: Record<TargetType, IconName> = {
 
 /** An item that was never hidden is kept, not restored. */
 export function verdictLabel({ hidden }: ReviewCase, verdict: Verdict): string {
-  return i18n.t(verdict === 'restore' && !hidden ? 'trust:moderation.keep' : `trust:moderation.verdicts.${verdict}`);
+  return i18n.t(
+    verdict === 'restore' && !hidden ? 'trust:moderation.keep' : `trust:moderation.verdicts.${verdict}`,
+  );
 }
