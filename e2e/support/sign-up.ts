@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-const PASSWORD = 'a long test phrase 42';
+export const PASSWORD = 'a long test phrase 42';
 
 async function submitCredentials(page: Page, username: string, action: string): Promise<void> {
   await page.getByRole('button', { name: action }).click();

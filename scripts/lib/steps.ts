@@ -61,6 +61,7 @@ export async function runSteps(steps: Step[]): Promise<boolean> {
   const unpassed = [...outcomes].filter(([, outcome]) => outcome !== 'passed');
   const verdict = unpassed.map(([name, outcome]) => `${name} ${outcome}`).join(', ') || 'Everything passed';
   console.log(`\n${verdict} (${secondsSince(start)})`);
+  console.log(`Steps: ${outcomes.size - unpassed.length} passed, ${unpassed.length} failed`);
   return unpassed.length === 0;
 }
 
