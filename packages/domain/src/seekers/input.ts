@@ -63,8 +63,8 @@ export const expectedSalary = z.object({
 const distinct = <Item>(items: Item[]): Item[] => [...new Set(items)];
 
 export const seekerFields = z.object({
-  categories: z.array(z.enum(JOB_CATEGORIES)).overwrite(distinct),
-  types: z.array(z.enum(JOB_TYPES)).overwrite(distinct),
+  categories: z.array(z.enum(JOB_CATEGORIES)).max(JOB_CATEGORIES.length).overwrite(distinct),
+  types: z.array(z.enum(JOB_TYPES)).max(JOB_TYPES.length).overwrite(distinct),
   experienceYears: years,
   skills: z.array(skillText).max(SEEKER_LIMITS.skills).overwrite(distinctSkills),
   /** Levels of those `skills` that have one. */

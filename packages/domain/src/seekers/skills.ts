@@ -37,6 +37,10 @@ const USUAL_NAMES = new Map(
   KNOWN_SKILLS.flatMap((names) => names.map((name) => [spelling(name), names[0]] as const)),
 );
 
+export function isKnownSkill(written: string): boolean {
+  return USUAL_NAMES.has(spelling(written));
+}
+
 /** A known skill's usual name; any other as it was written. */
 export function skillName(written: string): string {
   return USUAL_NAMES.get(spelling(written)) ?? written;
