@@ -5,8 +5,10 @@ import { ForDonors } from '@/components/donor/ForDonors';
 import { RegistrationSteps } from '@/components/donor/form/RegistrationSteps';
 import { AlertsOffNote } from '@/components/donor/status/StatusActions';
 import { StatusHero } from '@/components/donor/status/StatusHero';
+import { AnswerableRequests } from '@/components/requests/AnswerableRequests';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
 
 /** The steps, and once she is a donor the requests that she can answer. */
 export default function DonorRegistrationScreen(): ReactNode {
@@ -20,6 +22,9 @@ export default function DonorRegistrationScreen(): ReactNode {
         <Screen title={t('register.done')} back="/blood" footer={onward}>
           <StatusHero donor={donor} />
           <AlertsOffNote />
+          <Section title={t('register.answerable')}>
+            <AnswerableRequests />
+          </Section>
         </Screen>
       )}
     </ForDonors>

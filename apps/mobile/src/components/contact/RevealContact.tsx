@@ -66,7 +66,8 @@ interface LineProps {
   onOpen?: () => void;
 }
 
-function ContactLine({ kind, value, name, onOpen }: LineProps): ReactNode {
+/** A number or an address, with buttons to copy and to use it. */
+export function ContactLine({ kind, value, name, onOpen }: LineProps): ReactNode {
   const { t } = useTranslation('donor');
   const { scheme, icon, open, copy } = KINDS[kind];
   const use = (): void => {

@@ -1,0 +1,20 @@
+import { MAX_OPEN_REQUESTS } from '@community/domain/requests';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FormFrame } from '@/components/form/FormFrame';
+import { NeedFields } from '@/components/requests/NeedFields';
+import { OpenLimit } from '@/components/requests/OpenLimit';
+import { useNeedForm } from '@/hooks/requests/useNeedForms';
+import { useNeeds } from '@/hooks/requests/useNeeds';
+
+export default function NewNeedScreen(): ReactNode {
+  const { t } = useTranslation('requests');
+  const { form, today } = useNeedForm();
+  const open = useNeeds({ view: 'mine', status: 'open' }).items;
+  const full = open.length >= MAX_OPEN_REQUESTS;
+  return (
+    <FormFrame form={form} title={t('form.title')} submitLabel={t('post')} back="/blood" disabled={full}>
+      {full ? <OpenLimit open={open} /> : <NeedFields form={form} today={today} />}
+    </FormFrame>
+  );
+}
