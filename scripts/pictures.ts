@@ -6,7 +6,6 @@ import { seedCommunity } from '../apps/server/src/demo/community/seed';
 import { newInstallation } from '../apps/server/testing/installation';
 import { LAUNCH_OPTIONS, PHONE } from '../e2e/support/browser';
 import { PASSWORD, signIn } from '../e2e/support/sign-up';
-import { ensureBuilt } from './lib/targets';
 
 const SCREENS = [
   ['/', 'light'],
@@ -28,7 +27,6 @@ async function photograph(page: Page): Promise<Buffer[]> {
   return pictures;
 }
 
-for (const target of ['server', 'web'] as const) await ensureBuilt(target);
 const [site, browser] = [await newInstallation(), await chromium.launch(LAUNCH_OPTIONS)];
 try {
   await seedCommunity(site.settings, PASSWORD);

@@ -64,6 +64,7 @@ const TASKS = {
   build: { builds: [], program: 'scripts/build.ts' },
   test: { builds: [], program: 'scripts/test.ts' },
   fixtures: { builds: ['server'], program: 'scripts/fixtures.ts' },
+  pictures: { builds: ['server', 'web'], program: 'scripts/pictures.ts' },
   postgres: { builds: [], program: 'scripts/postgres.ts' },
 };
 
