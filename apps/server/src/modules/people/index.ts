@@ -1,3 +1,4 @@
 import type { Feature } from '#platform/feature';
+import { routes } from './routes';
 
-export const peopleFeature: Feature = {};
+export const peopleFeature: Feature = { routes };

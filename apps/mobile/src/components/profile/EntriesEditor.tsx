@@ -1,0 +1,68 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { EntryKind } from '@/api/people';
+import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Layout';
+import { Section } from '@/components/ui/Section';
+import { useDeleteEntry, type Entry } from '@/hooks/profile/useEntryForm';
+import { useMe } from '@/hooks/session/useMe';
+import { EntryCard } from './EntryCard';
+import { EntrySheet } from './EntrySheet';
+import { entryWords } from './wording';
+
+/** The member's education and work, or with `kind` one of them. Each entry is saved by itself. */
+export function EntriesEditor({ kind }: { kind?: EntryKind }): ReactNode {
+  const kinds: EntryKind[] = kind ? [kind] : ['education', 'work'];
+  return kinds.map((one) => <EntriesOfKind key={one} kind={one} />);
+}
+
+function EntriesOfKind({ kind }: { kind: EntryKind }): ReactNode {
+  const { t } = useTranslation(['profile', 'common']);
+  const entries: Entry[] = useMe()[kind];
+  const [editing, setEditing] = useState<{ entry: Entry | null } | null>(null);
+  const [doomed, setDoomed] = useState<Entry | null>(null);
+  const remove = useDeleteEntry(kind, () => setDoomed(null));
+  const buttons = (entry: Entry): ReactNode => (
+    <Row gap="xs">
+      <IconButton
+        icon="create-outline"
+        label={t('entry.edit', entryWords(entry))}
+        onPress={() => setEditing({ entry })}
+      />
+      <IconButton
+        icon="trash-outline"
+        label={t('entry.delete', entryWords(entry))}
+        onPress={() => setDoomed(entry)}
+      />
+    </Row>
+  );
+  return (
+    <Section title={t(`${kind}.title`)}>
+      {entries.map((entry) => (
+        <EntryCard key={entry.id} entry={entry} trailing={buttons(entry)} />
+      ))}
+      <Button
+        small
+        variant="secondary"
+        icon="add"
+        label={t(`${kind}.add`)}
+        onPress={() => setEditing({ entry: null })}
+      />
+      {editing && <EntrySheet kind={kind} entry={editing.entry} onClose={() => setEditing(null)} />}
+      {doomed && (
+        <ConfirmSheet
+          open
+          icon="trash-outline"
+          title={t('entry.delete', entryWords(doomed))}
+          message={t('entry.deleteDetail')}
+          confirmLabel={t('common:delete')}
+          loading={remove.running}
+          onConfirm={() => remove.run(doomed.id)}
+          onClose={() => setDoomed(null)}
+        />
+      )}
+    </Section>
+  );
+}
