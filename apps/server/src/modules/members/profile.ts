@@ -1,5 +1,6 @@
 import type { OwnProfile, ProfileChanges } from '@community/domain/members';
 import { parsePhone, phoneProblem } from '@community/domain/phone';
+import { attachPhotos } from '#modules/media';
 import { cityKeyOf } from '#modules/places';
 import type { Context } from '#platform/context';
 import { found, requireNoProblems } from '#platform/errors';
@@ -19,6 +20,8 @@ export function saveProfile(ctx: Context, memberId: string, changes: ProfileChan
     const saved = await lockMember(tx, memberId);
     const { country = saved.country, city = saved.city, locationEnabled = saved.locationEnabled } = changes;
     requireNoProblems({ contactPhone: phoneProblem(changes.contactPhone, country) });
+    if (changes.photoUrl !== undefined)
+      await attachPhotos(tx, memberId, memberId, changes.photoUrl ? [changes.photoUrl] : [], 'photoUrl');
     await tx.db
       .updateTable('members')
       .set({
