@@ -1,2 +1,3 @@
 export * from './query';
 export * from './words';
+export * from './types';

@@ -7,6 +7,9 @@ import { migrations } from './tables';
 
 export { listDonors } from './listings';
 export { findRecipients, pageDonorsFor, type Need } from './needs';
+export { cityOf } from './search';
+export { chordOf, onSphere } from './sphere';
+export { codeOf } from './terms';
 
 export const finderFeature: Feature = {
   migrations,

@@ -31,7 +31,11 @@ export const DONOR_PAGES: Limit = {
 };
 
 /** The city that was named or, around a point near her home, the searcher's own. */
-function cityOf(viewer: Viewer, { city, country }: DonorFilters, circle: Circle | null): string | null {
+export function cityOf(
+  viewer: Viewer,
+  { city, country }: DonorFilters,
+  circle: Circle | null,
+): string | null {
   if (city) return cityKeyOf(country ?? viewer.country, city);
   const atHome = circle && viewer.geo && distanceKm(viewer.geo, circle.centre) <= circle.radiusKm;
   return atHome ? viewer.cityKey : null;

@@ -5,6 +5,7 @@ import { languageKey } from '@community/domain/donors';
 import type { DonorFilters } from '@community/domain/finder';
 import { wordsOf } from '@community/domain/search';
 import type { DonorFacts } from '#modules/donors';
+import { initialsOf, typedWords } from '#platform/text-search';
 import { tileOf } from './sphere';
 
 const FIELDS = { name: 'n', area: 'a', profession: 'p', institute: 'i', workplace: 'w', other: 'o' } as const;
@@ -12,8 +13,6 @@ type Field = keyof typeof FIELDS;
 
 /** Each word's start is stored too: the index looks that up at once, where a prefix would make it scan. */
 const STEM_LENGTH = 4;
-const MAX_TYPED_WORDS = 12;
-const LINKING_WORDS = new Set(['of', 'and', 'the', 'for', 'de']);
 /** No listing has this term. */
 const NOBODY = 'x';
 
@@ -37,12 +36,6 @@ const stemOf = (word: string): string => [...word].slice(0, STEM_LENGTH).join(''
 
 function wordTerms(field: Field, text: string | null): string[] {
   return wordsOf(text ?? '').flatMap((word) => [FIELDS[field] + word, FIELDS[field] + stemOf(word)]);
-}
-
-/** "BUET" for "Bangladesh University of Engineering and Technology". */
-function initialsOf(name: string): string {
-  const words = wordsOf(name).filter((word) => /^[a-z]/.test(word) && !LINKING_WORDS.has(word));
-  return words.length > 1 ? words.map((word) => word[0]).join('') : '';
 }
 
 /** An institute's words are common, and so is a year; the two together are rare. */
@@ -93,13 +86,6 @@ function startingWith(field: Field, word: string): TermQuery {
   if (length === 1) return whole(term);
   const exact = `'${term}':*`;
   return { exact, rough: length < STEM_LENGTH ? exact : `'${FIELDS[field]}${stemOf(word)}'` };
-}
-
-/** Without its linking words, "University of Dhaka" also finds "Dhaka University". */
-function typedWords(typed: string): string[] {
-  const words = wordsOf(typed).slice(0, MAX_TYPED_WORDS);
-  const telling = words.filter((word) => !LINKING_WORDS.has(word));
-  return telling.length > 0 ? telling : words;
 }
 
 function inField(field: Field, typed: string): TermQuery {

@@ -1,4 +1,16 @@
 import type { Feature } from '#platform/feature';
+import { forgetPerson, listPeople } from './directory';
 import { routes } from './routes';
+import { peopleSearch } from './search';
+import { migrations } from './tables';
 
-export const peopleFeature: Feature = { routes };
+export { listPeople };
+
+export const peopleFeature: Feature = {
+  migrations,
+  routes,
+  search: [peopleSearch],
+  onMemberChanged: (tx, memberId) => listPeople(tx, [memberId]),
+  onDonorChanged: (tx, memberId) => listPeople(tx, [memberId]),
+  onMemberPurged: forgetPerson,
+};

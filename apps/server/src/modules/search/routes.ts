@@ -1,5 +1,5 @@
 import { optional, pageOf, type Page } from '@community/domain/core';
-import { SEARCH_TYPES, sharedFilters, withWholePoint } from '@community/domain/search';
+import { SEARCH_TYPES, sharedFilters, typesWith, withWholePoint } from '@community/domain/search';
 import { z } from 'zod';
 import type { Context } from '#platform/context';
 import { found } from '#platform/errors';
@@ -38,8 +38,9 @@ export function routes(api: Api, ctx: Context): void {
       const { viewer, query } = request;
       const type = query.type ?? 'all';
       if (type === 'all') {
-        for (const { limit } of inAll) if (limit) await spend(ctx, limit, request);
-        return readPage(query, mixedKey, (window) => findMixed(ctx, viewer, inAll, query, window));
+        const asked = inAll.filter((source) => typesWith(query).includes(source.type));
+        for (const { limit } of asked) if (limit) await spend(ctx, limit, request);
+        return readPage(query, mixedKey, (window) => findMixed(ctx, viewer, asked, query, window));
       }
       const source = found(sources.find((one) => one.type === type));
       if (source.limit) await spend(ctx, source.limit, request);

@@ -1,0 +1,128 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { requestDeletion } from '#modules/deletion';
+import { allItems, ok } from '#testing/client';
+import { serverForFile } from '#testing/suite';
+import { oneSlipApart, shortenings } from './typos';
+
+const server = await serverForFile();
+const viewer = await server.member({ displayName: 'Viewer' });
+
+type Found = { id: string; type: string; displayName: string };
+const pathOf = (filters: Record<string, string>): string =>
+  `/search?${new URLSearchParams({ type: 'people', ...filters })}`;
+const names = async (filters: Record<string, string>): Promise<string[]> =>
+  (await ok(viewer.get(pathOf(filters)))).items.map(({ displayName }: Found) => displayName);
+const suggested = async (q: string): Promise<string[]> =>
+  (await ok(viewer.get(`/people/suggestions?field=institute&q=${q}`))).items;
+
+describe('a profile', () => {
+  it('shows only public entries and no contact value, and is gone after a block', async () => {
+    const member = await server.member({ contactPhone: '01712345678', contactEmail: 'a@example.org' });
+    await ok(member.patch('/me', { phoneVisible: true }));
+    await ok(member.post('/me/education', { institute: 'Open College', description: 'Secretnote' }));
+    await ok(member.post('/me/education', { institute: 'Secretschool', onProfile: false }));
+    await ok(member.post('/me/work', { company: 'Secretfirm', role: 'Clerk', onProfile: false }));
+    const profile = await ok(viewer.get(`/users/${member.id}`));
+    expect(profile).toMatchObject({ hasPhone: true, hasEmail: false, donor: null, work: [] });
+    expect(JSON.stringify(profile)).not.toMatch(/Secret|1712345678|example\.org/);
+    expect([await names({ q: 'secret' }), await suggested('secret')]).toEqual([[], []]);
+    expect(await names({ q: 'open college' })).toHaveLength(1);
+
+    await ok(member.put(`/me/blocks/${viewer.id}`));
+    expect((await viewer.get(`/users/${member.id}`)).status).toBe(404);
+    expect(await names({ q: 'open college' })).toEqual([]);
+  });
+});
+
+describe('searching people', () => {
+  it('forgives case, accents, order, prefixes and one typo, with the best match first', async () => {
+    const cases = {
+      jose: ['José Silva'],
+      'SILVA jo': ['José Silva'],
+      Wu: ['Wu Fan', 'Wumi Ade'],
+      小明: ['王小明'],
+      'anne-marie': ['Anne-Marie Roy'],
+      'D’Costa': ["Leo D'Costa"],
+      احمد: ['أحمد علي'],
+      rahmn: ['Nila Rahman'],
+      rhaman: ['Nila Rahman'],
+      শ্রাবন্তি: ['শ্রাবন্তী সেন'],
+    };
+    for (const displayName of new Set(Object.values(cases).flat())) await server.member({ displayName });
+    for (const [q, expected] of Object.entries(cases)) expect(await names({ q }), q).toEqual(expected);
+  });
+
+  it('matches an institute and a batch year in the same entry', async () => {
+    const member = await server.member({ displayName: 'Two Degrees' });
+    const institute = 'Bangladesh University of Engineering and Technology';
+    await ok(member.post('/me/education', { institute, batchYear: 2015 }));
+    await ok(member.post('/me/education', { institute: 'DU', batchYear: 2018 }));
+    expect(await names({ institute: 'BUET', batchYear: '2015' })).toEqual(['Two Degrees']);
+    expect(await names({ q: 'buet 2015' })).toEqual(['Two Degrees']);
+    expect(await names({ institute: 'BUET', batchYear: '2018' })).toEqual([]);
+    expect(await names({ q: 'buet 2018' })).toEqual([]);
+    expect(await suggested('buet')).toEqual([institute]);
+  });
+
+  it('finds only donors by blood group, and "All" keeps to the types that have the filter', async () => {
+    const donor = await server.member({ displayName: 'Rare Donor', city: 'ঢাকা' });
+    await ok(donor.put('/me/donor', { bloodGroup: 'AB-', city: 'Dhaka', consent: true }));
+    expect(await names({ bloodGroup: 'AB-', city: 'Dacca' })).toEqual(['Rare Donor']);
+    expect(await names({ q: 'AB−' })).toEqual(['Rare Donor']);
+    const { items } = await ok(viewer.get(pathOf({ type: 'all', bloodGroup: 'AB-' })));
+    expect(items.map(({ type }: Found) => type).sort()).toEqual(['donors', 'people']);
+    await ok(donor.delete('/me/donor'));
+    expect(await names({ bloodGroup: 'AB-' })).toEqual([]);
+  });
+
+  it('lists the nearest first, and then those in the city without a point', async () => {
+    const city = 'Pointville';
+    for (const [displayName, lat] of Object.entries({ Far: 10.1, Near: 10.02, Outside: 11 }))
+      await server.member({ displayName, city, geo: { lat, lng: 10 } });
+    await server.member({ displayName: 'Unplaced', city });
+    expect(await names({ city, lat: '10', lng: '10', radiusKm: '25' })).toEqual(['Near', 'Far', 'Unplaced']);
+  });
+
+  it('gives each unchanged row once while others come and go between pages', async () => {
+    const ids: string[] = [];
+    for (let n = 0; n < 24; n += 1)
+      ids.push((await server.member({ displayName: n % 2 ? 'Pager' : 'Pagerson' })).id);
+    const first = await ok(viewer.get(pathOf({ q: 'pager' })));
+    await requestDeletion(server.ctx, first.items[0].id);
+    await server.member({ displayName: 'Pager' });
+    const second = await ok(viewer.get(pathOf({ q: 'pager', cursor: first.nextCursor })));
+    const seen = [...first.items, ...second.items].map(({ id }: Found) => id);
+    expect(seen.filter((id) => ids.includes(id)).sort()).toEqual(ids.sort());
+    expect(await allItems(viewer, pathOf({ type: 'all', q: 'pager' }))).toHaveLength(24);
+    expect((await ok(viewer.get(pathOf({ q: 'pager', page: '2' })))).items).toHaveLength(4);
+  });
+
+  it('forgets a member and her words as soon as she asks for deletion', async () => {
+    const member = await server.member({ displayName: 'Zyxwv Leaver' });
+    await ok(member.post('/me/education', { institute: 'Zyxwv Academy' }));
+    await requestDeletion(server.ctx, member.id);
+    expect(await names({ q: 'zyxwv' })).toEqual([]);
+    const words = server.ctx.db.selectFrom('vocabulary').select('text').where('text', 'ilike', '%zyxwv%');
+    expect(await words.execute()).toEqual([]);
+  });
+
+  it('takes any text literally', async () => {
+    const odd = ['%', "'", '"\\', 'a\u0000b', "x':* | !y", 'c++ & c#'];
+    for (const q of [...odd, ...fc.sample(fc.string({ unit: 'binary' }), { numRuns: 10, seed: 1 })]) {
+      expect((await viewer.get(pathOf({ type: 'all', q }))).status, q).toBe(200);
+      expect((await viewer.get(pathOf({ institute: q, profession: q }))).status, q).toBe(200);
+    }
+    expect(await names({ q: '%' })).toEqual([]);
+    expect((await viewer.get(pathOf({ page: '-1' }))).status).toBe(400);
+  });
+});
+
+it('finds any word that is one slip away through its shortenings', () => {
+  const word = fc.stringMatching(/^[abc]{2,5}$/);
+  const property = fc.property(word, word, (a, b) => {
+    expect(oneSlipApart(a, b)).toBe(oneSlipApart(b, a));
+    if (oneSlipApart(a, b)) expect(shortenings(a).some((one) => shortenings(b).includes(one))).toBe(true);
+  });
+  fc.assert(property, { seed: 1, numRuns: 500 });
+});

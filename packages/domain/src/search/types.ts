@@ -1,0 +1,29 @@
+import type { SearchType } from './query';
+
+/** The types that understand each filter. Text and place apply to every type. */
+const TYPES_BY_FILTER = {
+  profession: ['people', 'donors'],
+  institute: ['people', 'donors'],
+  batchYear: ['people', 'donors'],
+  workplace: ['people', 'donors'],
+  language: ['donors'],
+  bloodGroup: ['people', 'donors'],
+  forPatient: ['people', 'donors'],
+  jobCategory: ['jobs'],
+  jobType: ['jobs'],
+  experience: ['jobs'],
+  productCategory: ['products'],
+} satisfies Record<string, SearchType[]>;
+
+export const RESULT_TYPES = ['people', 'donors', 'jobs', 'products', 'events'] as const;
+
+export function filterApplies(name: string, type: SearchType): boolean {
+  const types = (TYPES_BY_FILTER as Partial<Record<string, SearchType[]>>)[name];
+  return type === 'all' || !types || types.includes(type);
+}
+
+/** The types that "All" covers: those that understand every filter in use. */
+export function typesWith(filters: object): SearchType[] {
+  const inUse = Object.entries(filters).filter(([, value]) => value != null);
+  return RESULT_TYPES.filter((type) => inUse.every(([name]) => filterApplies(name, type)));
+}
