@@ -1,3 +1,5 @@
 export * from './inputs';
 export * from './replies';
 export * from './rules';
+export * from './fit';
+export * from './matches';

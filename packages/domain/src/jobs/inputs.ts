@@ -39,7 +39,7 @@ export type JobChanges = z.output<typeof jobChanges>;
 export const jobSearchFilters = sharedFilters.extend({
   jobCategory: optional(z.enum(JOB_CATEGORIES)),
   jobType: optional(z.enum(JOB_TYPES)),
-  experience: optional(wholeNumber(0, 60)),
+  experience: optional(wholeNumber(0, 70)),
 });
 
 export const jobFilters = jobSearchFilters

@@ -1,0 +1,45 @@
+import type { JobDetail } from '@community/domain/jobs';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Layout';
+import { WideButton } from '@/components/ui/WideButton';
+import { useInterest } from '@/hooks/jobs/useInterests';
+import { usePosterActions } from '@/hooks/jobs/usePosterActions';
+
+export function PosterActions({ job }: { job: JobDetail }): ReactNode {
+  const { t } = useTranslation('jobs');
+  const { toggle, remove } = usePosterActions(job);
+  const [asking, setAsking] = useState(false);
+  const count = useInterest(job.id).data?.count;
+  return (
+    <>
+      <WideButton
+        icon="people-outline"
+        label={t('candidates.title')}
+        detail={count ? t('candidates.interested', { count }) : t('candidates.intro')}
+        onPress={() => router.push(`/jobs/${job.id}/candidates`)}
+      />
+      <Row>
+        <Button grow small variant="secondary" label={t('form.edit')} onPress={() => router.push(`/jobs/${job.id}/edit`)} />
+        {job.status !== 'expired' && (
+          <Button grow small variant="secondary" label={t(job.status === 'open' ? 'owner.close' : 'owner.reopen')} loading={toggle.running} onPress={() => toggle.run()} />
+        )}
+        <IconButton icon="trash-outline" label={t('owner.delete')} onPress={() => setAsking(true)} />
+      </Row>
+      <ConfirmSheet
+        open={asking}
+        onClose={() => setAsking(false)}
+        icon="trash-outline"
+        title={t('owner.delete')}
+        message={t('owner.deleteMessage')}
+        confirmLabel={t('owner.delete')}
+        loading={remove.running}
+        onConfirm={() => remove.run()}
+      />
+    </>
+  );
+}
