@@ -1,5 +1,5 @@
 import { DAY_MS, endOfDayIn, todayIn } from '@community/domain/core';
-import { isRemote, jobProblems, type JobChanges, type JobDetail, type JobInput } from '@community/domain/jobs';
+import { isRemote, jobProblems, jobWords, type JobChanges, type JobDetail, type JobInput } from '@community/domain/jobs';
 import { currencyOf } from '@community/domain/money';
 import type { FastifyRequest } from 'fastify';
 import type { InsertObject } from 'kysely';
@@ -8,11 +8,19 @@ import { cityKeyOf } from '#modules/places';
 import type { Context } from '#platform/context';
 import type { Tables } from '#platform/database/tables';
 import { invalid, requireNoProblems } from '#platform/errors';
+import { runHooks } from '#platform/feature';
 import { createOnce } from '#platform/idempotency';
 import { spend, type Limit } from '#platform/limits';
 import { searchWords } from '#platform/text-search';
 import type { Viewer } from '#platform/viewer';
 import { readOwnJob } from './queries';
+
+declare module '#platform/feature' {
+  interface Feature {
+    /** Runs just before a job's row is deleted. */
+    onJobRemoved?(tx: Context, jobId: string): Promise<void>;
+  }
+}
 
 const POSTS: Limit = { name: 'jobPosts', windowMs: DAY_MS, perAccount: 100, perAddress: 5000 };
 
@@ -33,7 +41,7 @@ function checkedColumns(ctx: Context, owner: Viewer, input: JobInput, saved?: Jo
     remote: isRemote(input),
     cityKey: city && cityKeyOf(country, city),
     endsAt: endOfDayIn(timeZone, expiresAt).toISOString(),
-    words: searchWords(title, company, category, city, description),
+    words: searchWords(company, category, city, jobWords(`${title} ${description}`).join(' ')),
   };
 }
 
@@ -64,6 +72,7 @@ export function changeJob(ctx: Context, owner: Viewer, id: string, changes: JobC
 }
 
 export async function removeJob(tx: Context, id: string): Promise<void> {
+  await runHooks(tx, (feature) => feature.onJobRemoved?.(tx, id));
   await tx.db.deleteFrom('jobs').where('id', '=', id).execute();
   await dropAlerts(tx, id, ['job:invite', 'job:interest']);
 }
