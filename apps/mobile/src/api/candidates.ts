@@ -1,10 +1,18 @@
 import type { Page } from '@community/domain/core';
-import type { FittingCandidate, FittingJob, InterestState, JobInterest, CandidateView } from '@community/domain/jobs';
+import type {
+  FittingCandidate,
+  FittingJob,
+  InterestState,
+  JobInterest,
+  CandidateView,
+} from '@community/domain/jobs';
 import { api } from './client';
 
-export const getInterest = (jobId: string, signal: AbortSignal): Promise<InterestState> => api.get(`/jobs/${jobId}/interest`, { signal });
+export const getInterest = (jobId: string, signal: AbortSignal): Promise<InterestState> =>
+  api.get(`/jobs/${jobId}/interest`, { signal });
 
-export const saveInterest = (jobId: string, shareProfile: boolean): Promise<InterestState> => api.post(`/jobs/${jobId}/interest`, { shareProfile });
+export const saveInterest = (jobId: string, shareProfile: boolean): Promise<InterestState> =>
+  api.post(`/jobs/${jobId}/interest`, { shareProfile });
 
 export const removeInterest = (jobId: string): Promise<void> => api.delete(`/jobs/${jobId}/interest`);
 
@@ -16,7 +24,12 @@ export const listInterests = (cursor: string | undefined, signal: AbortSignal): 
 export const listJobsForMe = (cursor: string | undefined, signal: AbortSignal): Promise<Page<FittingJob>> =>
   api.get('/me/job-matches', { params: { cursor }, signal });
 
-export const listJobCandidates = (jobId: string, params: { view: CandidateView; cursor?: string }, signal: AbortSignal): Promise<Page<FittingCandidate>> =>
+export const listJobCandidates = (
+  jobId: string,
+  params: { view: CandidateView; cursor?: string },
+  signal: AbortSignal,
+): Promise<Page<FittingCandidate>> =>
   api.get(`/jobs/${encodeURIComponent(jobId)}/candidates`, { params, signal });
 
-export const inviteToJob = (jobId: string, userId: string): Promise<unknown> => api.post(`/jobs/${jobId}/invites`, { userId });
+export const inviteToJob = (jobId: string, userId: string): Promise<unknown> =>
+  api.post(`/jobs/${jobId}/invites`, { userId });

@@ -20,7 +20,10 @@ export type Fit = z.output<typeof fit>;
 
 export type JobToFit = JobSummary & { cityKey: string | null; words: ReadonlySet<string> };
 
-export type SeekerToFit = Pick<OwnSeeker, 'categories' | 'types' | 'experienceYears' | 'skills' | 'titles' | 'remote'> & {
+export type SeekerToFit = Pick<
+  OwnSeeker,
+  'categories' | 'types' | 'experienceYears' | 'skills' | 'titles' | 'remote'
+> & {
   cityKeys: string[];
   /** Left out when a poster is the reader. */
   salary?: OwnSeeker['salary'];
@@ -48,7 +51,8 @@ function paysEnough(job: JobSummary, wanted: SeekerToFit['salary']): boolean | n
   return job.salaryMax === null ? null : false;
 }
 
-const hasAll = (words: ReadonlySet<string>, wanted: string[]): boolean => wanted.length > 0 && wanted.every((word) => words.has(word));
+const hasAll = (words: ReadonlySet<string>, wanted: string[]): boolean =>
+  wanted.length > 0 && wanted.every((word) => words.has(word));
 
 /** Gives a function that judges jobs for this seeker. What she left empty counts neither way. */
 export function fitterFor(seeker: SeekerToFit): (job: JobToFit) => Fit {
@@ -79,7 +83,8 @@ export function fitterFor(seeker: SeekerToFit): (job: JobToFit) => Fit {
       type: types.length > 0 && !wantedType && 5,
       category: categories.length > 0 && !gains.category && 5,
     };
-    const total = (points: Record<string, number | false>): number => Object.values(points).reduce<number>((sum, each) => sum + Number(each), 0);
+    const total = (points: Record<string, number | false>): number =>
+      Object.values(points).reduce<number>((sum, each) => sum + Number(each), 0);
     return {
       score: total(gains) - total(losses),
       reasons: REASONS.filter((kind) => gains[kind]),

@@ -1,5 +1,15 @@
 import { z } from 'zod';
-import { calendarDate, cityName, countryCode, flag, optional, paragraphs, text, timeZoneName, wholeNumber } from '../core';
+import {
+  calendarDate,
+  cityName,
+  countryCode,
+  flag,
+  optional,
+  paragraphs,
+  text,
+  timeZoneName,
+  wholeNumber,
+} from '../core';
 import { JOB_CATEGORIES, JOB_TYPES, SALARY_PERIODS } from '../job-kinds';
 import { rule } from '../messages';
 import { currencyCode, MAX_AMOUNT, parseAmount } from '../money';
@@ -43,6 +53,15 @@ export const jobSearchFilters = sharedFilters.extend({
 });
 
 export const jobFilters = jobSearchFilters
-  .pick({ page: true, cursor: true, q: true, city: true, country: true, jobCategory: true, jobType: true, experience: true })
+  .pick({
+    page: true,
+    cursor: true,
+    q: true,
+    city: true,
+    country: true,
+    jobCategory: true,
+    jobType: true,
+    experience: true,
+  })
   .extend({ mine: optional(flag), status: optional(z.literal('open')) });
 export type JobFilters = z.output<typeof jobFilters>;

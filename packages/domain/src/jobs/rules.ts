@@ -21,7 +21,10 @@ function expiryProblem(expiresAt: CalendarDate, { today, postedOn, savedExpiry }
   return expiresAt > addDays(postedOn, MAX_JOB_DAYS) && 'jobs.expiryTooFar';
 }
 
-export function salaryIsReversed({ salaryMin, salaryMax }: Pick<JobInput, 'salaryMin' | 'salaryMax'>): boolean {
+export function salaryIsReversed({
+  salaryMin,
+  salaryMax,
+}: Pick<JobInput, 'salaryMin' | 'salaryMax'>): boolean {
   return typeof salaryMin === 'number' && typeof salaryMax === 'number' && salaryMax < salaryMin;
 }
 

@@ -20,7 +20,14 @@ export default function JobsForMeScreen(): ReactNode {
             <FitPoints fit={job.fit} />
           </JobCard>
         )}
-        empty={<Empty icon="sparkles-outline" title={t('forMe.none')} message={t('forMe.noneDetail')} action={profile} />}
+        empty={
+          <Empty
+            icon="sparkles-outline"
+            title={t('forMe.none')}
+            message={t('forMe.noneDetail')}
+            action={profile}
+          />
+        }
       />
     </Screen>
   );

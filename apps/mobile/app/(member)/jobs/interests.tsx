@@ -15,7 +15,14 @@ export default function InterestsScreen(): ReactNode {
       <PagedList
         list={useInterests()}
         renderItem={(job) => <InterestCard job={job} />}
-        empty={<Empty icon="bookmark-outline" title={t('interests.none')} message={t('interests.noneDetail')} action={browse} />}
+        empty={
+          <Empty
+            icon="bookmark-outline"
+            title={t('interests.none')}
+            message={t('interests.noneDetail')}
+            action={browse}
+          />
+        }
       />
     </Screen>
   );

@@ -18,14 +18,26 @@ export function ApplyButton({ job }: { job: JobDetail }): ReactNode {
   const { data: interest } = useInterest(job.id);
   return (
     <Column>
-      {interest?.interested && <Text variant="meta" color="muted" center>{t(interest.shared ? 'interests.shared' : 'apply.saved')}</Text>}
+      {interest?.interested && (
+        <Text variant="meta" color="muted" center>
+          {t(interest.shared ? 'interests.shared' : 'apply.saved')}
+        </Text>
+      )}
       <Button icon="send-outline" label={t('apply.button')} onPress={() => setOpen(true)} />
       {open && <ApplySheet job={job} interest={interest} onClose={() => setOpen(false)} />}
     </Column>
   );
 }
 
-function ApplySheet({ job, interest, onClose }: { job: JobDetail; interest?: InterestState; onClose: () => void }): ReactNode {
+function ApplySheet({
+  job,
+  interest,
+  onClose,
+}: {
+  job: JobDetail;
+  interest?: InterestState;
+  onClose: () => void;
+}): ReactNode {
   const { t } = useTranslation('jobs');
   const [choice, setChoice] = useState<boolean>();
   const share = choice ?? interest?.shared ?? false;
@@ -38,21 +50,43 @@ function ApplySheet({ job, interest, onClose }: { job: JobDetail; interest?: Int
   };
   const buttons = (
     <Column>
-      {!!link && <Button icon="open-outline" label={t('apply.open')} disabled={save.running} onPress={() => apply(link)} />}
-      <Button icon="copy-outline" variant={link ? 'secondary' : 'primary'} label={t('apply.copy')} disabled={save.running} onPress={() => apply(null)} />
+      {!!link && (
+        <Button
+          icon="open-outline"
+          label={t('apply.open')}
+          disabled={save.running}
+          onPress={() => apply(link)}
+        />
+      )}
+      <Button
+        icon="copy-outline"
+        variant={link ? 'secondary' : 'primary'}
+        label={t('apply.copy')}
+        disabled={save.running}
+        onPress={() => apply(null)}
+      />
     </Column>
   );
   return (
     <Sheet open onClose={onClose} title={t('apply.button')} subtitle={t('apply.intro')} footer={buttons}>
       <Card>
-        <Text variant="strong" selectable>{job.applyContact}</Text>
+        <Text variant="strong" selectable>
+          {job.applyContact}
+        </Text>
       </Card>
       {interest?.canShare && (
         <RowGroup>
-          <SwitchRow label={t('apply.share')} detail={t('apply.shareDetail', { name: job.owner.displayName })} value={share} onChange={setChoice} />
+          <SwitchRow
+            label={t('apply.share')}
+            detail={t('apply.shareDetail', { name: job.owner.displayName })}
+            value={share}
+            onChange={setChoice}
+          />
         </RowGroup>
       )}
-      <Text variant="meta" color="muted">{t('apply.private')}</Text>
+      <Text variant="meta" color="muted">
+        {t('apply.private')}
+      </Text>
     </Sheet>
   );
 }

@@ -11,13 +11,33 @@ export function InterestCard({ job }: { job: JobInterest }): ReactNode {
   const { takeBack, remove } = useInterestActions(job.id);
   const actions = (
     <>
-      {job.shared && <Button grow small variant="tinted" label={t('interests.takeBack')} loading={takeBack.running} onPress={() => takeBack.run()} />}
-      <Button grow small variant="secondary" label={t('interests.remove')} loading={remove.running} onPress={() => remove.run()} />
+      {job.shared && (
+        <Button
+          grow
+          small
+          variant="tinted"
+          label={t('interests.takeBack')}
+          loading={takeBack.running}
+          onPress={() => takeBack.run()}
+        />
+      )}
+      <Button
+        grow
+        small
+        variant="secondary"
+        label={t('interests.remove')}
+        loading={remove.running}
+        onPress={() => remove.run()}
+      />
     </>
   );
   return (
     <JobCard job={job} withStatus actions={actions}>
-      {job.shared && <Text variant="meta" color="muted">{t('interests.shared')}</Text>}
+      {job.shared && (
+        <Text variant="meta" color="muted">
+          {t('interests.shared')}
+        </Text>
+      )}
     </JobCard>
   );
 }

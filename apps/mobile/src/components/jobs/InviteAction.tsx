@@ -35,16 +35,36 @@ function OpenJobs({ userId, onClose }: { userId: string; onClose: () => void }):
   if (jobs.status === 'failed') return <LoadFailed error={jobs.error} onRetry={() => void jobs.refresh()} />;
   if (jobs.status !== 'ready') return <CardSkeletons count={1} />;
   if (jobs.items.length === 0) {
-    return <Empty compact icon="briefcase-outline" title={t('invite.noJobs')} action={{ label: t('tab.post'), onPress: postJob }} />;
+    return (
+      <Empty
+        compact
+        icon="briefcase-outline"
+        title={t('invite.noJobs')}
+        action={{ label: t('tab.post'), onPress: postJob }}
+      />
+    );
   }
   return (
     <>
       <RowGroup>
         {jobs.items.map(({ id, title, company }) => (
-          <LinkRow key={id} icon="briefcase-outline" label={title} detail={company} onPress={() => invite.run(id)} />
+          <LinkRow
+            key={id}
+            icon="briefcase-outline"
+            label={title}
+            detail={company}
+            onPress={() => invite.run(id)}
+          />
         ))}
       </RowGroup>
-      {jobs.more !== 'none' && <Button variant="ghost" label={t('invite.more')} loading={jobs.more === 'loading'} onPress={jobs.loadMore} />}
+      {jobs.more !== 'none' && (
+        <Button
+          variant="ghost"
+          label={t('invite.more')}
+          loading={jobs.more === 'loading'}
+          onPress={jobs.loadMore}
+        />
+      )}
     </>
   );
 }

@@ -25,9 +25,20 @@ export function JobCandidateCard({ jobId, candidate, canInvite }: Props): ReactN
       subtitle={[titles[0] ?? headline, city].filter(Boolean).join(' · ')}
       leading={<Avatar name={displayName} photoUrl={photoUrl} />}
       trailing={invited && <Pill label={t('invite.done')} tone="info" />}
-      actions={canInvite && !invited && (
-        <Button grow small variant="tinted" icon="mail-outline" label={t('invite.short')} loading={invite.running} onPress={() => invite.run(jobId)} />
-      )}
+      actions={
+        canInvite &&
+        !invited && (
+          <Button
+            grow
+            small
+            variant="tinted"
+            icon="mail-outline"
+            label={t('invite.short')}
+            loading={invite.running}
+            onPress={() => invite.run(jobId)}
+          />
+        )
+      }
       onPress={() => router.push(`/seekers/${id}`)}
     >
       <FitPoints fit={fit} forPoster />

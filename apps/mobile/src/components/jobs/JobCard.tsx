@@ -29,7 +29,13 @@ export function JobCard({ job, withStatus, actions, children }: Props): ReactNod
       trailing={withStatus && <JobStatus {...job} />}
       figure={salary}
       figureNote={t(`period.${job.salaryPeriod}`)}
-      footer={!salary && <Text variant="meta" color="muted">{relativeText(job.createdAt)}</Text>}
+      footer={
+        !salary && (
+          <Text variant="meta" color="muted">
+            {relativeText(job.createdAt)}
+          </Text>
+        )
+      }
       actions={actions}
       onPress={() => router.push(`/jobs/${job.id}`)}
     >

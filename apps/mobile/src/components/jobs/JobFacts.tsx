@@ -42,7 +42,12 @@ export function JobFacts({ job, children }: { job: JobDetail; children?: ReactNo
       <RowGroup>
         <ValueRow icon="location-outline" label={t('detail.place')} value={placeText(t, job)} />
         <ValueRow icon="calendar-outline" label={t('form.expiresAt')} value={dateText(job.expiresAt)} />
-        <LinkRow icon="person-outline" label={t('detail.postedBy')} detail={job.owner.displayName} onPress={() => router.push(`/users/${job.ownerId}`)} />
+        <LinkRow
+          icon="person-outline"
+          label={t('detail.postedBy')}
+          detail={job.owner.displayName}
+          onPress={() => router.push(`/users/${job.ownerId}`)}
+        />
       </RowGroup>
       <Section title={t('detail.about')}>
         <Card>

@@ -1,3 +1,4 @@
+import type { JobType } from '@community/domain/job-kinds';
 import type { JobFilters } from '@community/domain/jobs';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,20 +28,32 @@ export function JobFilterBar({ filters, onChange }: Props): ReactNode {
     <Column gap="xs">
       <Row>
         <Column grow>
-          <SearchBox label={t('tab.search')} placeholder={t('tab.searchHint')} value={q ?? ''} onChange={(text) => onChange({ q: text })} />
+          <SearchBox
+            label={t('tab.search')}
+            placeholder={t('tab.searchHint')}
+            value={q ?? ''}
+            onChange={(text) => onChange({ q: text })}
+          />
         </Column>
-        <IconButton icon="options-outline" label={t('filters.title')} badge={chosen.length} onPress={() => setOpen(true)} />
+        <IconButton
+          icon="options-outline"
+          label={t('filters.title')}
+          badge={chosen.length}
+          onPress={() => setOpen(true)}
+        />
       </Row>
-      <ChoiceChips
+      <ChoiceChips<JobType | 'any'>
         scroll
         label={t('form.type')}
-        options={[{ value: 'any' as const, label: t('filters.anyType') }, ...typeOptions(t)]}
+        options={[{ value: 'any', label: t('filters.anyType') }, ...typeOptions(t)]}
         value={jobType ?? 'any'}
         onChange={(type) => onChange({ jobType: type === 'any' ? null : type })}
       />
       {chosen.length > 0 && (
         <ChipRow>
-          {chosen.map(({ label, cleared }) => <Chip key={label} label={label} selected onRemove={() => onChange(cleared)} />)}
+          {chosen.map(({ label, cleared }) => (
+            <Chip key={label} label={label} selected onRemove={() => onChange(cleared)} />
+          ))}
         </ChipRow>
       )}
       {open && <JobFilterSheet filters={filters} onChange={onChange} onClose={() => setOpen(false)} />}

@@ -34,12 +34,30 @@ export function JobFilterSheet({ filters, onChange, onClose }: Props): ReactNode
     onClose();
   });
   return (
-    <Sheet open onClose={onClose} title={t('filters.title')} footer={<Button label={t('filters.show')} onPress={apply} />}>
+    <Sheet
+      open
+      onClose={onClose}
+      title={t('filters.title')}
+      footer={<Button label={t('filters.show')} onPress={apply} />}
+    >
       <FormProvider {...form}>
-        <SelectField control={form.control} name="jobCategory" label={t('form.category')} options={categoryOptions(t)} optional />
+        <SelectField
+          control={form.control}
+          name="jobCategory"
+          label={t('form.category')}
+          options={categoryOptions(t)}
+          optional
+        />
         <CountryField />
         <CityField optional />
-        <TextField control={form.control} name="experience" label={t('filters.experience')} hint={t('filters.experienceHint')} keypad="number" optional />
+        <TextField
+          control={form.control}
+          name="experience"
+          label={t('filters.experience')}
+          hint={t('filters.experienceHint')}
+          keypad="number"
+          optional
+        />
       </FormProvider>
     </Sheet>
   );

@@ -24,19 +24,40 @@ export function OpenJobList(): ReactNode {
       header={
         <>
           <RowGroup>
-            <LinkRow icon="id-card-outline" tone="info" label={t('tab.seeker')} onPress={() => router.push('/seeker')} />
+            <LinkRow
+              icon="id-card-outline"
+              tone="info"
+              label={t('tab.seeker')}
+              onPress={() => router.push('/seeker')}
+            />
           </RowGroup>
           <Row>
             <Button grow small icon="add" label={t('tab.post')} onPress={postJob} />
-            <Button grow small variant="secondary" icon="sparkles-outline" label={t('forMe.title')} onPress={() => router.push('/jobs/for-me')} />
+            <Button
+              grow
+              small
+              variant="secondary"
+              icon="sparkles-outline"
+              label={t('forMe.title')}
+              onPress={() => router.push('/jobs/for-me')}
+            />
           </Row>
-          <JobFilterBar filters={filters} onChange={(changes) => setFilters((before) => ({ ...before, ...changes }))} />
+          <JobFilterBar
+            filters={filters}
+            onChange={(changes) => setFilters((before) => ({ ...before, ...changes }))}
+          />
         </>
       }
       renderItem={(job) => <JobCard job={job} />}
       empty={
         isFiltered ? (
-          <Empty compact icon="search-outline" title={t('tab.noMatch')} message={t('tab.noMatchDetail')} action={clear} />
+          <Empty
+            compact
+            icon="search-outline"
+            title={t('tab.noMatch')}
+            message={t('tab.noMatchDetail')}
+            action={clear}
+          />
         ) : (
           <Empty compact icon="briefcase-outline" title={t('tab.none')} message={t('tab.noneDetail')} />
         )
@@ -53,7 +74,14 @@ export function MyJobList(): ReactNode {
       header={
         <Row>
           <Button grow small icon="add" label={t('tab.post')} onPress={postJob} />
-          <Button grow small variant="secondary" icon="bookmark-outline" label={t('interests.title')} onPress={() => router.push('/jobs/interests')} />
+          <Button
+            grow
+            small
+            variant="secondary"
+            icon="bookmark-outline"
+            label={t('interests.title')}
+            onPress={() => router.push('/jobs/interests')}
+          />
         </Row>
       }
       renderItem={(job) => <JobCard job={job} withStatus />}

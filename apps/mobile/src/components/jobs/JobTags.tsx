@@ -5,7 +5,11 @@ import { Row } from '@/components/ui/Layout';
 import { Tag } from '@/components/ui/Tag';
 import { yearsText } from './wording';
 
-export function JobTags({ type, category, minExperience }: Pick<JobSummary, 'type' | 'category' | 'minExperience'>): ReactNode {
+export function JobTags({
+  type,
+  category,
+  minExperience,
+}: Pick<JobSummary, 'type' | 'category' | 'minExperience'>): ReactNode {
   const { t } = useTranslation('jobs');
   return (
     <Row wrap>

@@ -24,9 +24,22 @@ export function PosterActions({ job }: { job: JobDetail }): ReactNode {
         onPress={() => router.push(`/jobs/${job.id}/candidates`)}
       />
       <Row>
-        <Button grow small variant="secondary" label={t('form.edit')} onPress={() => router.push(`/jobs/${job.id}/edit`)} />
+        <Button
+          grow
+          small
+          variant="secondary"
+          label={t('form.edit')}
+          onPress={() => router.push(`/jobs/${job.id}/edit`)}
+        />
         {job.status !== 'expired' && (
-          <Button grow small variant="secondary" label={t(job.status === 'open' ? 'owner.close' : 'owner.reopen')} loading={toggle.running} onPress={() => toggle.run()} />
+          <Button
+            grow
+            small
+            variant="secondary"
+            label={t(job.status === 'open' ? 'owner.close' : 'owner.reopen')}
+            loading={toggle.running}
+            onPress={() => toggle.run()}
+          />
         )}
         <IconButton icon="trash-outline" label={t('owner.delete')} onPress={() => setAsking(true)} />
       </Row>

@@ -5,9 +5,14 @@ import { moneyText } from '@/config/money-format';
 
 type T = TFunction<'jobs'>;
 
-export function salaryText(t: T, job: Pick<JobSummary, 'salaryMin' | 'salaryMax' | 'currency'>): string | undefined {
+export function salaryText(
+  t: T,
+  job: Pick<JobSummary, 'salaryMin' | 'salaryMax' | 'currency'>,
+): string | undefined {
   const { currency } = job;
-  const [low, high] = [job.salaryMin, job.salaryMax].map((amount) => amount !== null && currency && moneyText(amount, currency, 0));
+  const [low, high] = [job.salaryMin, job.salaryMax].map(
+    (amount) => amount !== null && currency && moneyText(amount, currency, 0),
+  );
   if (low && high) return low === high ? low : `${low} – ${high}`;
   if (low) return t('salary.from', { amount: low });
   return high ? t('salary.upTo', { amount: high }) : undefined;

@@ -8,7 +8,10 @@ import { usePagedList, type PagedListState } from '@/hooks/list/usePagedList';
 const invalidate = ['jobs', 'seekers'];
 
 export function useInterest(jobId: string): UseQueryResult<InterestState> {
-  return useQuery({ queryKey: ['seekers', 'interest', jobId], queryFn: ({ signal }) => getInterest(jobId, signal) });
+  return useQuery({
+    queryKey: ['seekers', 'interest', jobId],
+    queryFn: ({ signal }) => getInterest(jobId, signal),
+  });
 }
 
 export function useInterests(): PagedListState<JobInterest> {
@@ -17,7 +20,11 @@ export function useInterests(): PagedListState<JobInterest> {
 
 /** Records an interest. Its input is whether the seeker profile is shared with the poster. */
 export function useSaveInterest(jobId: string, onDone: () => void): ActionState<boolean> {
-  return useAction({ perform: (shareProfile: boolean) => saveInterest(jobId, shareProfile), invalidate, onDone });
+  return useAction({
+    perform: (shareProfile: boolean) => saveInterest(jobId, shareProfile),
+    invalidate,
+    onDone,
+  });
 }
 
 export function useInterestActions(jobId: string): { takeBack: ActionState; remove: ActionState } {

@@ -1,5 +1,11 @@
 import { addDays, todayIn, withRules } from '@community/domain/core';
-import { jobInput, jobProblems, MAX_JOB_DAYS, salaryIsReversed, type JobDetail } from '@community/domain/jobs';
+import {
+  jobInput,
+  jobProblems,
+  MAX_JOB_DAYS,
+  salaryIsReversed,
+  type JobDetail,
+} from '@community/domain/jobs';
 import { rule } from '@community/domain/messages';
 import { currencyOf } from '@community/domain/money';
 import { router } from 'expo-router';
@@ -29,7 +35,9 @@ export function useJobForm(job?: JobDetail): JobForm {
   const postedOn = job ? todayIn(zone, new Date(job.createdAt)) : today;
   const country = job?.country ?? me.country;
   const form = useSavedForm({
-    schema: withRules(formFields, (values) => jobProblems(values, { today, postedOn, savedExpiry: job?.expiresAt })),
+    schema: withRules(formFields, (values) =>
+      jobProblems(values, { today, postedOn, savedExpiry: job?.expiresAt }),
+    ),
     defaults: {
       title: job?.title ?? '',
       company: job?.company ?? '',

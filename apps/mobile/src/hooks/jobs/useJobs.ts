@@ -12,5 +12,9 @@ export function useJobs(filters: JobFilters): PagedListState<JobSummary> {
 
 /** The apply contact may be a phone number, so a job's details stay out of the offline copy. */
 export function useJob(id: string): UseQueryResult<JobDetail> {
-  return useQuery({ queryKey: ['jobs', 'detail', id], queryFn: ({ signal }) => getJob(id, signal), meta: { persist: false } });
+  return useQuery({
+    queryKey: ['jobs', 'detail', id],
+    queryFn: ({ signal }) => getJob(id, signal),
+    meta: { persist: false },
+  });
 }

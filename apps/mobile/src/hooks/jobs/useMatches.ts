@@ -21,5 +21,10 @@ export function useJobCandidates(jobId: string, view: CandidateView): PagedListS
 /** Its input is the job's id. */
 export function useInvite(userId: string, onDone?: () => void): ActionState<string> {
   const { t } = useTranslation('jobs');
-  return useAction({ perform: (jobId: string) => inviteToJob(jobId, userId), invalidate: ['jobs'], success: t('invite.sent'), onDone });
+  return useAction({
+    perform: (jobId: string) => inviteToJob(jobId, userId),
+    invalidate: ['jobs'],
+    success: t('invite.sent'),
+    onDone,
+  });
 }

@@ -8,7 +8,16 @@ export function usePosterActions({ id, status }: JobSummary): { toggle: ActionSt
   const { t } = useTranslation('jobs');
   const isOpen = status === 'open';
   return {
-    toggle: useAction({ perform: () => changeJob(id, { status: isOpen ? 'closed' : 'open' }), invalidate: ['jobs'], success: t(isOpen ? 'owner.closed' : 'owner.reopened') }),
-    remove: useAction({ perform: () => deleteJob(id), invalidate: ['jobs'], success: t('owner.deleted'), onDone: () => goBack('/jobs') }),
+    toggle: useAction({
+      perform: () => changeJob(id, { status: isOpen ? 'closed' : 'open' }),
+      invalidate: ['jobs'],
+      success: t(isOpen ? 'owner.closed' : 'owner.reopened'),
+    }),
+    remove: useAction({
+      perform: () => deleteJob(id),
+      invalidate: ['jobs'],
+      success: t('owner.deleted'),
+      onDone: () => goBack('/jobs'),
+    }),
   };
 }

@@ -8,7 +8,15 @@ export const candidatesFeature: Feature = {
   routes,
   onJobRemoved: endSharesFor,
   exportMember: async ({ db }, memberId) => ({
-    jobInterests: await db.selectFrom('jobInterests').select(['jobId', 'shared', 'createdAt']).where('memberId', '=', memberId).execute(),
-    jobInvites: await db.selectFrom('jobInvites').select(['jobId', 'createdAt']).where('memberId', '=', memberId).execute(),
+    jobInterests: await db
+      .selectFrom('jobInterests')
+      .select(['jobId', 'shared', 'createdAt'])
+      .where('memberId', '=', memberId)
+      .execute(),
+    jobInvites: await db
+      .selectFrom('jobInvites')
+      .select(['jobId', 'createdAt'])
+      .where('memberId', '=', memberId)
+      .execute(),
   }),
 };

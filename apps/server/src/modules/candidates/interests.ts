@@ -55,14 +55,24 @@ export function saveInterest(ctx: Context, caller: Caller, jobId: string, shared
       .onConflict((conflict) => conflict.columns(['jobId', 'memberId']).doUpdateSet({ shared }))
       .execute();
     if (!shared || !member.listed) return;
-    await sendAlerts(tx, { kind: 'job:interest', targetId: jobId, recipients: [ownerId], actorId: memberId, details: { title }, occasion: memberId });
+    await sendAlerts(tx, {
+      kind: 'job:interest',
+      targetId: jobId,
+      recipients: [ownerId],
+      actorId: memberId,
+      details: { title },
+      occasion: memberId,
+    });
   });
 }
 
 export function removeInterest(ctx: Context, memberId: string, jobId: string): Promise<void> {
   return ctx.transaction(async (tx) => {
     await takeBackShare(tx, memberId, jobId);
-    await tx.db.deleteFrom('jobInterests').where((eb) => eb.and({ jobId, memberId })).execute();
+    await tx.db
+      .deleteFrom('jobInterests')
+      .where((eb) => eb.and({ jobId, memberId }))
+      .execute();
   });
 }
 
@@ -72,5 +82,9 @@ export function listInterests(ctx: Context, memberId: string, page: PageQuery): 
     .select(stillShared.as('shared'))
     .where('jobInterests.memberId', '=', memberId)
     .where(onShowTo(memberId));
-  return pageInTimeOrder(jobs, { time: 'jobInterests.createdAt', id: 'jobInterests.jobId', direction: 'desc' }, page);
+  return pageInTimeOrder(
+    jobs,
+    { time: 'jobInterests.createdAt', id: 'jobInterests.jobId', direction: 'desc' },
+    page,
+  );
 }

@@ -17,7 +17,8 @@ export function invite(ctx: Context, caller: Caller, jobId: string, memberId: st
     if (memberId === posterId) throw refuse(409, 'ownJob', 'jobs.ownJob');
     if (!(await canSeeSeeker(tx, posterId, memberId))) throw notFound();
     if (status !== 'open') throw refuse(409, 'notOpen', 'jobs.notOpen');
-    if (hidden || !(await canSee(tx, memberId, posterId))) throw refuse(409, 'underReview', 'jobs.underReview');
+    if (hidden || !(await canSee(tx, memberId, posterId)))
+      throw refuse(409, 'underReview', 'jobs.underReview');
     const added = await tx.db
       .insertInto('jobInvites')
       .values({ jobId, memberId, createdAt: tx.now() })
@@ -26,6 +27,12 @@ export function invite(ctx: Context, caller: Caller, jobId: string, memberId: st
       .executeTakeFirst();
     if (!added) return;
     await spend(tx, INVITES, caller);
-    await sendAlerts(tx, { kind: 'job:invite', targetId: jobId, recipients: [memberId], actorId: posterId, details: { title } });
+    await sendAlerts(tx, {
+      kind: 'job:invite',
+      targetId: jobId,
+      recipients: [memberId],
+      actorId: posterId,
+      details: { title },
+    });
   });
 }

@@ -1,5 +1,13 @@
 import type { Page, PageQuery } from '@community/domain/core';
-import { fitterFor, isMatch, jobWords, type CandidateView, type FittingCandidate, type JobDetail, type JobToFit } from '@community/domain/jobs';
+import {
+  fitterFor,
+  isMatch,
+  jobWords,
+  type CandidateView,
+  type FittingCandidate,
+  type JobDetail,
+  type JobToFit,
+} from '@community/domain/jobs';
 import { skillKey, type Candidate } from '@community/domain/seekers';
 import { sql, type RawBuilder } from 'kysely';
 import { readOwnJob } from '#modules/jobs';
@@ -25,8 +33,15 @@ function skillTags({ words }: Job): string[] {
 function shortlist(job: Job): RawBuilder<string> {
   const inCategory = sql`tags @> ${[`category:${job.category}`]}::text[]`;
   const hasSkill = sql`tags && ${skillTags(job)}::text[]`;
-  const inReach = job.remote ? sql`(remote or 'remote' = any (types))` : sql`tags @> ${[`city:${job.cityKey}`]}::text[]`;
-  const routes = [sql`${inReach} and ${inCategory}`, sql`${inReach} and ${hasSkill}`, sql`${inCategory} and ${hasSkill}`, inCategory];
+  const inReach = job.remote
+    ? sql`(remote or 'remote' = any (types))`
+    : sql`tags @> ${[`city:${job.cityKey}`]}::text[]`;
+  const routes = [
+    sql`${inReach} and ${inCategory}`,
+    sql`${inReach} and ${hasSkill}`,
+    sql`${inCategory} and ${hasSkill}`,
+    inCategory,
+  ];
   const newest = routes.map(
     (route) => sql`(select member_id from seekers where visible and availability <> 'notLooking' and ${route}
       order by created_at desc, member_id desc limit ${NEWEST_OF_EACH})`,
@@ -42,9 +57,15 @@ export async function listJobCandidates(
   query: PageQuery & { view?: CandidateView | null },
 ): Promise<Page<FittingCandidate>> {
   const saved = await readOwnJob(ctx, posterId, jobId);
-  const job: Job = { ...saved, cityKey: saved.city && cityKeyOf(saved.country, saved.city), words: new Set(jobWords(`${saved.title} ${saved.description}`)) };
+  const job: Job = {
+    ...saved,
+    cityKey: saved.city && cityKeyOf(saved.country, saved.city),
+    words: new Set(jobWords(`${saved.title} ${saved.description}`)),
+  };
   const invited = sql<boolean>`exists (
-    select from job_invites where job_id = ${jobId} and job_invites.member_id = seekers.member_id)`.as('invited');
+    select from job_invites where job_id = ${jobId} and job_invites.member_id = seekers.member_id)`.as(
+    'invited',
+  );
   const withFit = (row: Row): FittingCandidate => ({ ...row, fit: fitterFor(row)(job) });
 
   if (query.view === 'shared') {
@@ -53,7 +74,11 @@ export async function listJobCandidates(
       .select(['seekers.cityKeys', invited])
       .where('jobInterests.jobId', '=', jobId)
       .where('jobInterests.shared', '=', true);
-    const page = await pageInTimeOrder(sharers, { time: 'jobInterests.createdAt', id: 'jobInterests.memberId', direction: 'desc' }, query);
+    const page = await pageInTimeOrder(
+      sharers,
+      { time: 'jobInterests.createdAt', id: 'jobInterests.memberId', direction: 'desc' },
+      query,
+    );
     return { ...page, items: page.items.map(withFit) };
   }
   const rows = await candidatesFor(ctx, posterId)
@@ -61,5 +86,9 @@ export async function listJobCandidates(
     .where(sql<boolean>`seekers.member_id = any (${shortlist(job)})`)
     .where('seekers.memberId', '<>', posterId)
     .execute();
-  return pageByFit(rows.map(withFit).filter(({ fit }) => isMatch(fit)), ({ id }) => id, query);
+  return pageByFit(
+    rows.map(withFit).filter(({ fit }) => isMatch(fit)),
+    ({ id }) => id,
+    query,
+  );
 }

@@ -13,7 +13,9 @@ const NEWEST_OF_EACH = 75;
 
 /** The ids worth scoring: the newest jobs in her categories or with her words, in her cities, remote, or anywhere. */
 function shortlist(ctx: Context, viewerId: string, seeker: SeekerToFit): RawBuilder<string> {
-  const phrases = [...seeker.titles.map(wordsOf), ...seeker.skills.map(skillWords)].filter((words) => words.length > 0);
+  const phrases = [...seeker.titles.map(wordsOf), ...seeker.skills.map(skillWords)].filter(
+    (words) => words.length > 0,
+  );
   // A word holds only letters, digits, + and #, so quoting it needs no escapes.
   const anyPhrase = phrases.map((words) => words.map((word) => `'${word}'`).join(' & ')).join(' | ');
   const inCategory = sql`category = any (${seeker.categories}::text[])`;
@@ -35,7 +37,10 @@ function shortlist(ctx: Context, viewerId: string, seeker: SeekerToFit): RawBuil
 async function findFitting(ctx: Context, viewer: Viewer): Promise<FittingJob[]> {
   const own = await readSeeker(ctx, viewer.id);
   if (!own) return [];
-  const seeker = { ...own, cityKeys: [viewer.cityKey, ...own.cities.map(({ country, city }) => cityKeyOf(country, city))] };
+  const seeker = {
+    ...own,
+    cityKeys: [viewer.cityKey, ...own.cities.map(({ country, city }) => cityKeyOf(country, city))],
+  };
   // Only her own words travel back: those left after deleting every other word of the job.
   const hers = sql<string[]>`tsvector_to_array(ts_delete(words,
     tsvector_to_array(ts_delete(words, ${seeker.skills.flatMap(skillWords)}::text[]))))`;
@@ -45,9 +50,15 @@ async function findFitting(ctx: Context, viewer: Viewer): Promise<FittingJob[]> 
     .where(onShowTo(viewer.id))
     .execute();
   const fitOf = fitterFor(seeker);
-  return jobs.map((job) => ({ ...job, fit: fitOf({ ...job, words: new Set(job.words) }) })).filter(({ fit }) => isMatch(fit));
+  return jobs
+    .map((job) => ({ ...job, fit: fitOf({ ...job, words: new Set(job.words) }) }))
+    .filter(({ fit }) => isMatch(fit));
 }
 
-export async function listJobsForMe(ctx: Context, viewer: Viewer, page: PageQuery): Promise<Page<FittingJob>> {
+export async function listJobsForMe(
+  ctx: Context,
+  viewer: Viewer,
+  page: PageQuery,
+): Promise<Page<FittingJob>> {
   return pageByFit(await findFitting(ctx, viewer), ({ createdAt, id }) => createdAt + id, page);
 }

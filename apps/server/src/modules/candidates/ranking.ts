@@ -11,7 +11,11 @@ function bestFirst([score, tie]: RankKey, [otherScore, otherTie]: RankKey): numb
 }
 
 /** One page of a shortlist, best fit first. Among equals the greater `tieOf` leads; it must be unique and public. */
-export function pageByFit<Item extends { fit: Fit }>(shortlist: Item[], tieOf: (item: Item) => string, page: PageQuery): Promise<Page<Item>> {
+export function pageByFit<Item extends { fit: Fit }>(
+  shortlist: Item[],
+  tieOf: (item: Item) => string,
+  page: PageQuery,
+): Promise<Page<Item>> {
   return readPage(page, rankKey, async ({ after, offset, limit }) =>
     shortlist
       .map((item) => ({ item, key: [item.fit.score, tieOf(item)] as RankKey }))

@@ -13,7 +13,12 @@ const postedBy = (posterId: string): RawBuilder<boolean> =>
 /** Lets the poster in. Sharing anew does not revive earlier shares that she took back. */
 export async function startSharing(tx: Context, memberId: string, posterId: string): Promise<void> {
   if (await isSharedWith(tx, memberId, posterId)) return;
-  await tx.db.updateTable('jobInterests').set({ shared: false }).where('memberId', '=', memberId).where(postedBy(posterId)).execute();
+  await tx.db
+    .updateTable('jobInterests')
+    .set({ shared: false })
+    .where('memberId', '=', memberId)
+    .where(postedBy(posterId))
+    .execute();
   await shareProfile(tx, memberId, posterId);
 }
 
@@ -46,6 +51,10 @@ export function takeBackShare(ctx: Context, memberId: string, jobId: string): Pr
 }
 
 export async function endSharesFor(tx: Context, jobId: string): Promise<void> {
-  const sharers = await tx.db.selectFrom('jobInterests').select('memberId').where((eb) => eb.and({ jobId, shared: true })).execute();
+  const sharers = await tx.db
+    .selectFrom('jobInterests')
+    .select('memberId')
+    .where((eb) => eb.and({ jobId, shared: true }))
+    .execute();
   for (const { memberId } of sharers) await endSharing(tx, memberId, jobId);
 }

@@ -13,7 +13,11 @@ const reportable: Reportable = {
   async describe({ db }, id) {
     const job = await db.selectFrom('jobs').selectAll().where('id', '=', id).executeTakeFirst();
     if (!job) return null;
-    return { ownerId: job.ownerId, title: job.title, text: [job.company, job.description, job.applyContact].join('\n') };
+    return {
+      ownerId: job.ownerId,
+      title: job.title,
+      text: [job.company, job.description, job.applyContact].join('\n'),
+    };
   },
   async setHidden(tx, id, hidden) {
     await tx.db.updateTable('jobs').set({ hidden }).where('id', '=', id).execute();
@@ -30,6 +34,9 @@ export const jobsFeature: Feature = {
   sweep: expireJobs,
   onMemberWithdrawn: closeJobsOf,
   exportMember: async (ctx, memberId) => ({
-    jobs: await selectJobs(ctx).select(['description', 'applyContact']).where('ownerId', '=', memberId).execute(),
+    jobs: await selectJobs(ctx)
+      .select(['description', 'applyContact'])
+      .where('ownerId', '=', memberId)
+      .execute(),
   }),
 };

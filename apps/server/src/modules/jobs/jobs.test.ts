@@ -9,7 +9,8 @@ const server = await serverForFile();
 
 const inDays = (days: number): string => addDays(todayIn('Asia/Dhaka', server.clock.now()), days);
 const newWord = (): string => `w${randomUUID().slice(0, 8)}`;
-const ids = async (member: Client, path: string): Promise<string[]> => (await allItems(member, path)).map(({ id }) => id);
+const ids = async (member: Client, path: string): Promise<string[]> =>
+  (await allItems(member, path)).map(({ id }) => id);
 const draft = (changes: Json = {}): Json => ({
   title: 'Backend developer',
   company: 'Padma Soft',
@@ -26,27 +27,45 @@ const post = (poster: Client, changes?: Json): Promise<Json> => ok(poster.post('
 
 async function seekerIn(city: string, changes: Json = {}): Promise<TestMember> {
   const member = await server.member({ city });
-  await ok(member.put('/me/seeker', { categories: ['software'], types: ['fullTime'], experienceYears: 1, skills: [], ...changes }));
+  await ok(
+    member.put('/me/seeker', {
+      categories: ['software'],
+      types: ['fullTime'],
+      experienceYears: 1,
+      skills: [],
+      ...changes,
+    }),
+  );
   return member;
 }
 
 describe('a job', () => {
   it('is refused with the broken rule beside its field', async () => {
     const poster = await server.member();
-    const faults = async (changes: Json): Promise<string[]> => Object.keys((await poster.post('/jobs', draft(changes))).body.error.fields);
+    const faults = async (changes: Json): Promise<string[]> =>
+      Object.keys((await poster.post('/jobs', draft(changes))).body.error.fields);
     expect(await faults({ salaryMin: 50_000, salaryMax: 40_000 })).toEqual(['salaryMax']);
     expect(await faults({ salaryMin: 'a lot' })).toEqual(['salaryMin']);
     expect(await faults({ city: '' })).toEqual(['city']);
     expect(await faults({ expiresAt: inDays(91) })).toEqual(['expiresAt']);
     expect(await faults({ expiresAt: inDays(-1) })).toEqual(['expiresAt']);
-    expect(await post(poster, { salaryMin: '৫০,০০০', salaryMax: 50_000, expiresAt: inDays(90) })).toMatchObject({ salaryMin: 50_000, currency: 'BDT', salaryPeriod: 'month', status: 'open' });
+    expect(
+      await post(poster, { salaryMin: '৫০,০০০', salaryMax: 50_000, expiresAt: inDays(90) }),
+    ).toMatchObject({ salaryMin: 50_000, currency: 'BDT', salaryPeriod: 'month', status: 'open' });
   });
 
   it('is found by type, remoteness, city and the most experience asked', async () => {
     const [poster, company] = [await server.member(), newWord()];
-    const remote = await post(poster, { company, type: 'contract', remote: true, city: null, minExperience: 0 });
+    const remote = await post(poster, {
+      company,
+      type: 'contract',
+      remote: true,
+      city: null,
+      minExperience: 0,
+    });
     const local = await post(poster, { company, city: 'ঢাকা', minExperience: 3 });
-    const find = (filters: string): Promise<string[]> => ids(poster, `/search?type=jobs&q=${company}&${filters}`);
+    const find = (filters: string): Promise<string[]> =>
+      ids(poster, `/search?type=jobs&q=${company}&${filters}`);
     expect(await find('jobType=contract')).toEqual([remote.id]);
     expect(await find('jobType=remote')).toEqual([remote.id]);
     expect(await find('experience=0')).toEqual([remote.id]);
@@ -60,9 +79,15 @@ describe('a job', () => {
     const { id } = await post(poster, { salaryMin: 500, type: 'remote', city: null });
     expect((await stranger.patch(`/jobs/${id}`, { title: 'Mine' })).status).toBe(403);
     expect((await poster.patch(`/jobs/${id}`, { salaryMax: 400 })).status).toBe(400);
-    expect((await poster.patch(`/jobs/${id}`, { type: 'fullTime' })).body.error.fields).toHaveProperty('city');
+    expect((await poster.patch(`/jobs/${id}`, { type: 'fullTime' })).body.error.fields).toHaveProperty(
+      'city',
+    );
     await ok(poster.patch(`/jobs/${id}`, { status: 'closed' }));
-    expect(await ok(poster.patch(`/jobs/${id}`, { title: 'Lead' }))).toMatchObject({ title: 'Lead', salaryMin: 500, status: 'closed' });
+    expect(await ok(poster.patch(`/jobs/${id}`, { title: 'Lead' }))).toMatchObject({
+      title: 'Lead',
+      salaryMin: 500,
+      status: 'closed',
+    });
     expect(await ids(stranger, '/jobs')).not.toContain(id);
     expect(await ids(poster, '/jobs?mine=true')).toEqual([id]);
   });
@@ -72,7 +97,8 @@ describe('an interest', () => {
   it('names nobody until she shares, and the share can be taken back', async () => {
     const [poster, other, seeker] = [await server.member(), await server.member(), await seekerIn('Dhaka')];
     const { id } = await post(poster);
-    const access = async (reader: Client): Promise<number> => (await reader.get(`/seekers/${seeker.id}`)).status;
+    const access = async (reader: Client): Promise<number> =>
+      (await reader.get(`/seekers/${seeker.id}`)).status;
     await ok(seeker.post(`/jobs/${id}/interest`));
     expect((await ok(poster.get(`/jobs/${id}/interest`))).count).toBe(1);
     expect([await access(poster), await ids(poster, '/me/alerts')]).toEqual([404, []]);
@@ -84,7 +110,10 @@ describe('an interest', () => {
 
     await ok(poster.patch(`/jobs/${id}`, { status: 'closed' }));
     await ok(seeker.delete(`/jobs/${id}/interest/share`));
-    expect([await access(poster), await ids(poster, `/jobs/${id}/candidates?view=shared`)]).toEqual([404, []]);
+    expect([await access(poster), await ids(poster, `/jobs/${id}/candidates?view=shared`)]).toEqual([
+      404,
+      [],
+    ]);
     expect(await allItems(seeker, '/me/interests')).toMatchObject([{ id, status: 'closed', shared: false }]);
     expect((await seeker.post(`/jobs/${id}/interest`)).body.error.code).toBe('notOpen');
   });
@@ -112,7 +141,13 @@ describe('matching', () => {
     expect([jobs.length, new Set(jobs.map(({ id }) => id)).size]).toEqual([23, 23]);
     expect(jobs[0]).toMatchObject({
       id: best.id,
-      fit: { reasons: ['skills', 'city', 'category', 'type'], skills: ['JavaScript'], shortfalls: ['experience'], yearsAsked: 2, yearsHeld: 1 },
+      fit: {
+        reasons: ['skills', 'city', 'category', 'type'],
+        skills: ['JavaScript'],
+        shortfalls: ['experience'],
+        yearsAsked: 2,
+        yearsHeld: 1,
+      },
     });
     expect(jobs[1]?.fit.shortfalls).toContain('city');
     expect(await ids(poster, '/me/job-matches')).toEqual([]);
@@ -125,7 +160,12 @@ describe('matching', () => {
     const plain = await seekerIn(city, { categories, visible: true });
     await seekerIn(city, { categories, skills: ['First aid'] });
     await seekerIn(city, { categories, visible: true, availability: 'notLooking' });
-    const { id } = await post(poster, { city, category: 'transport', description: 'Knows first aid.', salaryMax: 20_000 });
+    const { id } = await post(poster, {
+      city,
+      category: 'transport',
+      description: 'Knows first aid.',
+      salaryMax: 20_000,
+    });
     const found = await allItems(poster, `/jobs/${id}/candidates`);
     expect(found.map((candidate) => candidate.id)).toEqual([skilled.id, plain.id]);
     expect(JSON.stringify(found)).not.toMatch(/salary/);
@@ -137,7 +177,8 @@ describe('an invitation', () => {
   it('reaches a visible seeker once for each job, up to a daily limit', async () => {
     const poster = await server.member();
     const [seeker, hidden] = [await seekerIn('Dhaka', { visible: true }), await seekerIn('Dhaka')];
-    const send = async (jobId: string, userId = seeker.id): Promise<number> => (await poster.post(`/jobs/${jobId}/invites`, { userId })).status;
+    const send = async (jobId: string, userId = seeker.id): Promise<number> =>
+      (await poster.post(`/jobs/${jobId}/invites`, { userId })).status;
     const { id } = await post(poster);
     expect([await send(id), await send(id), await send(id, hidden.id)]).toEqual([201, 201, 404]);
     expect(await allItems(seeker, '/me/alerts')).toMatchObject([{ kind: 'job:invite', targetId: id }]);

@@ -1,5 +1,11 @@
 import type { Page } from '@community/domain/core';
-import { jobItem, jobSearchFilters, type JobFilters, type JobItem, type JobSummary } from '@community/domain/jobs';
+import {
+  jobItem,
+  jobSearchFilters,
+  type JobFilters,
+  type JobItem,
+  type JobSummary,
+} from '@community/domain/jobs';
 import { circleOf } from '@community/domain/search';
 import type { z } from 'zod';
 import { cityKeyOf } from '#modules/places';
@@ -19,7 +25,8 @@ function selectFiltered(ctx: Context, viewer: Viewer, filters: JobFilters): JobQ
   if (!mine || status) query = query.where(isOpen(ctx));
   if (q) query = query.where(matchesWords('jobs.words', q));
   if (jobCategory) query = query.where('category', '=', jobCategory);
-  if (jobType) query = jobType === 'remote' ? query.where('remote', '=', true) : query.where('type', '=', jobType);
+  if (jobType)
+    query = jobType === 'remote' ? query.where('remote', '=', true) : query.where('type', '=', jobType);
   if (experience != null) query = query.where('minExperience', '<=', experience);
   if (city) return query.where('cityKey', '=', cityKeyOf(country ?? viewer.country, city));
   return country ? query.where('country', '=', country) : query;
@@ -37,7 +44,11 @@ export const jobSearch: SearchSource<z.output<typeof jobSearchFilters>, TimeKey,
   async find(ctx, viewer, filters, window) {
     // Jobs have no point, so "near me" means the member's city.
     const place = circleOf(filters) && !filters.city ? { city: viewer.city, country: viewer.country } : {};
-    const rows = await inTimeOrder(selectFiltered(ctx, viewer, { ...filters, ...place }), NEWEST_FIRST, window);
+    const rows = await inTimeOrder(
+      selectFiltered(ctx, viewer, { ...filters, ...place }),
+      NEWEST_FIRST,
+      window,
+    );
     return rows.map(({ item, key }) => ({ key, item: { ...item, type: 'jobs', jobType: item.type } }));
   },
 };

@@ -1,5 +1,12 @@
 import { DAY_MS, endOfDayIn, todayIn } from '@community/domain/core';
-import { isRemote, jobProblems, jobWords, type JobChanges, type JobDetail, type JobInput } from '@community/domain/jobs';
+import {
+  isRemote,
+  jobProblems,
+  jobWords,
+  type JobChanges,
+  type JobDetail,
+  type JobInput,
+} from '@community/domain/jobs';
 import { currencyOf } from '@community/domain/money';
 import type { FastifyRequest } from 'fastify';
 import type { InsertObject } from 'kysely';
@@ -24,7 +31,7 @@ declare module '#platform/feature' {
 
 const POSTS: Limit = { name: 'jobPosts', windowMs: DAY_MS, perAccount: 100, perAddress: 5000 };
 
-type Columns = Omit<InsertObject<Tables, 'jobs'>, 'id' | 'ownerId' | 'status' | 'createdAt'>;
+type Columns = Omit<InsertObject<Tables, 'jobs'>, 'id' | 'ownerId' | 'status' | 'hidden' | 'createdAt'>;
 
 /** Checks a whole job, and gives its columns. */
 function checkedColumns(ctx: Context, owner: Viewer, input: JobInput, saved?: JobDetail): Columns {
@@ -66,7 +73,11 @@ export function changeJob(ctx: Context, owner: Viewer, id: string, changes: JobC
     if (changes.status === 'open' && job.expiresAt < todayIn(job.timeZone, tx.clock.now())) {
       throw invalid({ expiresAt: 'jobs.expiryPast' });
     }
-    await tx.db.updateTable('jobs').set({ ...columns, status }).where('id', '=', id).execute();
+    await tx.db
+      .updateTable('jobs')
+      .set({ ...columns, status })
+      .where('id', '=', id)
+      .execute();
     if (status === 'closed') await muteAlerts(tx, id, ['job:invite']);
   });
 }
@@ -97,5 +108,10 @@ export async function closeJobsOf(tx: Context, ownerId: string): Promise<void> {
 
 /** Reads do not depend on this. It keeps the indexes of open jobs small. */
 export async function expireJobs(ctx: Context): Promise<void> {
-  await ctx.db.updateTable('jobs').set({ status: 'expired' }).where('status', '=', 'open').where('endsAt', '<=', ctx.now()).execute();
+  await ctx.db
+    .updateTable('jobs')
+    .set({ status: 'expired' })
+    .where('status', '=', 'open')
+    .where('endsAt', '<=', ctx.now())
+    .execute();
 }

@@ -38,7 +38,12 @@ export async function readJob(ctx: Context, viewerId: string, id: string, lock =
   return found(job);
 }
 
-export async function readOwnJob(ctx: Context, viewerId: string, id: string, lock = false): Promise<JobDetail> {
+export async function readOwnJob(
+  ctx: Context,
+  viewerId: string,
+  id: string,
+  lock = false,
+): Promise<JobDetail> {
   const job = await readJob(ctx, viewerId, id, lock);
   if (job.ownerId !== viewerId) throw notYours();
   return job;

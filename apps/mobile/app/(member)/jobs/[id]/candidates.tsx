@@ -23,8 +23,16 @@ export default function JobCandidatesScreen(): ReactNode {
       <PagedList
         list={useJobCandidates(id, view)}
         header={<Segments label={t('tab.views')} options={views} value={view} onChange={setView} />}
-        renderItem={(candidate) => <JobCandidateCard jobId={id} candidate={candidate} canInvite={canInvite} />}
-        empty={<Empty icon="people-outline" title={t(`candidates.${none}`)} message={t(`candidates.${none}Detail`)} />}
+        renderItem={(candidate) => (
+          <JobCandidateCard jobId={id} candidate={candidate} canInvite={canInvite} />
+        )}
+        empty={
+          <Empty
+            icon="people-outline"
+            title={t(`candidates.${none}`)}
+            message={t(`candidates.${none}Detail`)}
+          />
+        }
       />
     </Screen>
   );

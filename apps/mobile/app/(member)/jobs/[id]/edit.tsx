@@ -12,7 +12,8 @@ export default function EditJobScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useJob(id);
   const me = useMe();
-  if (query.data) return query.data.ownerId === me.id ? <JobForm job={query.data} /> : <Redirect href={`/jobs/${id}`} />;
+  if (query.data)
+    return query.data.ownerId === me.id ? <JobForm job={query.data} /> : <Redirect href={`/jobs/${id}`} />;
   return (
     <Screen title={t('form.edit')} back="/jobs">
       <QueryState query={query}>{() => null}</QueryState>

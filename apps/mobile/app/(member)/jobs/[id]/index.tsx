@@ -24,7 +24,9 @@ export default function JobScreen(): ReactNode {
       actions={offered && <ReportAction targetType="job" targetId={id} />}
       footer={offered?.status === 'open' ? <ApplyButton job={offered} /> : undefined}
     >
-      <QueryState query={query}>{(job) => <JobFacts job={job}>{isMine && <PosterActions job={job} />}</JobFacts>}</QueryState>
+      <QueryState query={query}>
+        {(job) => <JobFacts job={job}>{isMine && <PosterActions job={job} />}</JobFacts>}
+      </QueryState>
     </Screen>
   );
 }
