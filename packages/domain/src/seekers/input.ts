@@ -30,7 +30,7 @@ export const SEEKER_LIMITS = {
   certificates: 40,
   links: 20,
 } as const;
-const MAX_SKILL_FILTERS = 10;
+export const MAX_SKILL_FILTERS = 10;
 
 export const skillText = text(80);
 export const titleText = text(120);

@@ -1,0 +1,53 @@
+import type { Candidate } from '@community/domain/seekers';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '@/components/ui/Avatar';
+import { Row } from '@/components/ui/Layout';
+import { ListCard } from '@/components/ui/ListCard';
+import { Tag } from '@/components/ui/Tag';
+import { Text } from '@/components/ui/Text';
+import { AvailabilityPill } from './AvailabilityPill';
+import { experienceText } from './wording';
+
+const SHOWN_SKILLS = 5;
+
+interface Props {
+  candidate: Candidate;
+  /** Buttons, below the pressable part. */
+  actions?: ReactNode;
+  children?: ReactNode;
+}
+
+export function CandidateCard({ candidate, actions, children }: Props): ReactNode {
+  const { t } = useTranslation('seeker');
+  const { id, displayName, photoUrl, titles, headline, city, skills } = candidate;
+  const footer = (
+    <>
+      <Text variant="strong">{experienceText(candidate.experienceYears)}</Text>
+      <AvailabilityPill seeker={candidate} />
+    </>
+  );
+  return (
+    <ListCard
+      title={displayName}
+      subtitle={[titles[0] ?? headline, city].filter(Boolean).join(' · ')}
+      leading={<Avatar name={displayName} photoUrl={photoUrl} />}
+      footer={footer}
+      actions={actions}
+      onPress={() => router.push(`/seekers/${id}`)}
+    >
+      {skills.length > 0 && (
+        <Row wrap gap="xs">
+          {skills.slice(0, SHOWN_SKILLS).map((skill) => (
+            <Tag key={skill} label={skill} />
+          ))}
+          {skills.length > SHOWN_SKILLS && (
+            <Tag label={t('moreSkills', { more: skills.length - SHOWN_SKILLS })} />
+          )}
+        </Row>
+      )}
+      {children}
+    </ListCard>
+  );
+}
