@@ -3,6 +3,7 @@ import type { Locator, Page } from '@playwright/test';
 import { sendAlerts } from '../apps/server/src/modules/alerts';
 import type { TestServer } from '../apps/server/testing/server';
 import { expect, ok, test, unique } from './support/fixtures';
+import { withOwnServer } from './support/own-server';
 import { onboard, signUp } from './support/sign-up';
 
 const button = (page: Page, name: string): Locator => page.getByRole('button', { name, exact: true });
@@ -13,29 +14,38 @@ function askForBlood(server: TestServer, memberId: string, targetId = randomUUID
   return sendAlerts(server.ctx, { kind: 'request:new', targetId, recipients: [memberId], details });
 }
 
-test('Acceptance check 1: New member setup', async ({ page, context, server }) => {
-  const failed: string[] = [];
-  page.on('response', (reply) => reply.status() >= 400 && failed.push(reply.url()));
-  await context.grantPermissions(['geolocation']);
-  await context.setGeolocation({ latitude: 23.81234, longitude: 90.41234 });
-  await page.goto('/');
-  await signUp(page, unique('newcomer'));
+test('Acceptance check 1: New member setup', async ({ browser }) => {
+  // Other tests post jobs and events, so the empty sections need a server of their own.
+  await withOwnServer(browser, {}, async (server) => {
+    const context = await browser.newContext({ baseURL: server.url });
+    const page = await context.newPage();
+    const failed: string[] = [];
+    page.on('pageerror', ({ message }) => failed.push(message));
+    page.on('response', (reply) => reply.status() >= 400 && failed.push(reply.url()));
+    await context.grantPermissions(['geolocation']);
+    await context.setGeolocation({ latitude: 23.81234, longitude: 90.41234 });
+    await page.goto('/');
+    await signUp(page, unique('newcomer'));
 
-  await button(page, 'Use my location').click();
-  await expect(button(page, 'Remove location')).toBeVisible();
-  const saving = page.waitForRequest((request) => request.method() === 'PATCH');
-  await onboard(page, 'Nusrat Jahan', unique('Town'));
-  expect((await saving).postDataJSON()).toMatchObject({
-    geo: { lat: 23.82, lng: 90.42 },
-    timeZone: 'Asia/Dhaka',
+    await button(page, 'Use my location').click();
+    await expect(button(page, 'Remove location')).toBeVisible();
+    const saving = page.waitForRequest((request) => request.method() === 'PATCH');
+    await onboard(page, 'Nusrat Jahan', unique('Town'));
+    expect((await saving).postDataJSON()).toMatchObject({
+      geo: { lat: 23.82, lng: 90.42 },
+      timeZone: 'Asia/Dhaka',
+    });
+
+    await expect(page).toHaveURL(`${server.url}/`);
+    await expect(page.getByText('Hello, Nusrat Jahan')).toBeVisible();
+    await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
+    for (const empty of ['No open requests', 'No new jobs'])
+      await expect(page.getByText(empty)).toBeVisible();
+    await page.waitForLoadState('networkidle');
+    await expect(page.getByRole('alert')).toHaveCount(0);
+    expect(failed).toEqual([]);
+    await context.close();
   });
-
-  await expect(page).toHaveURL(`${server.url}/`);
-  await expect(page.getByText('Hello, Nusrat Jahan')).toBeVisible();
-  await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
-  await page.waitForLoadState('networkidle');
-  await expect(page.getByRole('alert')).toHaveCount(0);
-  expect(failed).toEqual([]);
 });
 
 test('A link survives sign-up and onboarding, and the next member sees nothing of the first', async ({

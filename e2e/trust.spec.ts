@@ -9,6 +9,8 @@ test('Acceptance check 12: Data deletion', async ({ server, openAs }) => {
   const search = await openAs(searcher, `/donors?forPatient=O-&city=${city}`);
   const everything = () => ok(searcher.get(`/search?type=all&q=Laila&city=${city}`));
   await expect(search.getByText('Laila Leaving')).toBeVisible();
+  const people = await openAs(searcher, `/?type=people&q=laila&city=${city}`);
+  await expect(people.getByText('Laila Leaving')).toBeVisible();
 
   const page = await openAs(leaver, '/settings');
   await page.getByRole('button', { name: 'Request deletion of my data' }).click();
@@ -21,6 +23,8 @@ test('Acceptance check 12: Data deletion', async ({ server, openAs }) => {
   expect((await everything()).items).toEqual([]);
   await search.getByRole('button', { name: 'Refresh' }).click();
   await expect(search.getByText('No matches — widen the filters.')).toBeVisible();
+  await people.getByRole('button', { name: 'Refresh' }).click();
+  await expect(people.getByText('No matches — widen the filters.')).toBeVisible();
 });
 
 test('A moderator restores a hidden member, and the record names her', async ({ server, openAs }) => {

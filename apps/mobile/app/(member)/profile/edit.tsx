@@ -6,6 +6,7 @@ import { SuggestField } from '@/components/form/SuggestField';
 import { SwitchField } from '@/components/form/SwitchField';
 import { TextField } from '@/components/form/TextField';
 import { PointField } from '@/components/map/PointField';
+import { PhotoField } from '@/components/photos/PhotoField';
 import { CityField } from '@/components/places/CityField';
 import { CountryField } from '@/components/places/CountryField';
 import { EntriesEditor } from '@/components/profile/EntriesEditor';
@@ -19,6 +20,7 @@ export default function EditProfileScreen(): ReactNode {
   const form = useProfileForm();
   return (
     <FormFrame form={form} title={t('edit')} back="/profile" submitLabel={t('common:save')}>
+      <PhotoField optional name="photoUrl" label={t('field.photo')} />
       <TextField name="displayName" icon="person-outline" autoComplete="name" label={t('field.name')} />
       <TextField optional name="headline" icon="chatbox-outline" label={t('field.headline')} />
       <SuggestField

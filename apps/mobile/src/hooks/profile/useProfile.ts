@@ -1,3 +1,5 @@
+import { optional } from '@community/domain/core';
+import { uploadedPhoto } from '@community/domain/media';
 import { profileInput } from '@community/domain/members';
 import type { PublicProfile } from '@community/domain/people';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
@@ -11,7 +13,7 @@ export function useProfile(id: string): UseQueryResult<PublicProfile> {
   return useQuery({ queryKey: ['users', id], queryFn: () => getProfile(id) });
 }
 
-const editable = profileInput.pick({
+const editable = profileInput.extend({ photoUrl: optional(uploadedPhoto) }).pick({
   photoUrl: true,
   displayName: true,
   headline: true,
