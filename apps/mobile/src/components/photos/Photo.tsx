@@ -28,7 +28,7 @@ export function Photo({ url, label, thumbnail, icon, aspectRatio = 4 / 3, size, 
   );
   return (
     <View aria-hidden={!url || !label} style={[useStyles().frame, useTints().neutral, shape]}>
-      <Icon name={icon ?? 'image-outline'} size={size ? 24 : 40} color="faint" />
+      {!(whole && url) && <Icon name={icon ?? 'image-outline'} size={size ? 24 : 40} color="faint" />}
       {!!url && (
         <Image
           accessibilityLabel={label ?? ''}

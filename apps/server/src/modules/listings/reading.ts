@@ -1,0 +1,74 @@
+import { optional, type Page } from '@community/domain/core';
+import {
+  listingSummary,
+  PRODUCT_CATEGORIES,
+  type ListingDetail,
+  type ListingFilters,
+  type ListingSummary,
+} from '@community/domain/listings';
+import { circleOf, sharedFilters } from '@community/domain/search';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import { z } from 'zod';
+import { summaryOf, visibleTo } from '#modules/members';
+import { cityKeyOf } from '#modules/places';
+import type { Context } from '#platform/context';
+import type { Tables } from '#platform/database/tables';
+import { found } from '#platform/errors';
+import type { SearchSource } from '#platform/feature';
+import { inTimeOrder, pageInTimeOrder, timeKey, type TimeKey, type TimeOrder } from '#platform/paging';
+import { matchesWords } from '#platform/text-search';
+import type { Viewer } from '#platform/viewer';
+
+const SUMMARY = listingSummary.keyof().options;
+const NEWEST_FIRST: TimeOrder = { time: 'listings.createdAt', id: 'listings.id', direction: 'desc' };
+
+/** A sold listing stays open to whoever has its link; a hidden or removed one, only to its owner. */
+export async function readListing(ctx: Context, viewerId: string, id: string): Promise<ListingDetail> {
+  return found(
+    await ctx.db
+      .selectFrom('listings')
+      .select([...SUMMARY, 'description', 'contact', summaryOf('listings.ownerId').as('owner')])
+      .where('id', '=', id)
+      .where(visibleTo(viewerId, 'listings.ownerId'))
+      .where((eb) => eb('ownerId', '=', viewerId).or(eb('hidden', '=', false).and('status', '!=', 'removed')))
+      .executeTakeFirst(),
+  );
+}
+
+function selectListings(
+  ctx: Context,
+  viewer: Viewer,
+  { view, category, city, country, q }: ListingFilters & { q?: string | null },
+): SelectQueryBuilder<Tables, 'listings', ListingSummary> {
+  let query = ctx.db.selectFrom('listings').select(SUMMARY);
+  if (category) query = query.where('category', '=', category);
+  if (city) query = query.where('cityKey', '=', cityKeyOf(country ?? viewer.country, city));
+  else if (country) query = query.where('country', '=', country);
+  if (q) query = query.where(matchesWords('listings.words', q));
+  if (view === 'mine') return query.where('ownerId', '=', viewer.id);
+  return query
+    .where('status', '=', sql.lit('active' as const))
+    .where('hidden', '=', false)
+    .where(visibleTo(viewer.id, 'listings.ownerId'));
+}
+
+export function listListings(ctx: Context, viewer: Viewer, filters: ListingFilters): Promise<Page<ListingSummary>> {
+  return pageInTimeOrder(selectListings(ctx, viewer, filters), NEWEST_FIRST, filters);
+}
+
+const filters = sharedFilters.extend({ productCategory: optional(z.enum(PRODUCT_CATEGORIES)) });
+const item = listingSummary.extend({ type: z.literal('products') });
+
+export const productSearch: SearchSource<z.output<typeof filters>, TimeKey, z.output<typeof item>> = {
+  type: 'products',
+  filters,
+  item,
+  key: timeKey,
+  async find(ctx, viewer, asked, window) {
+    // Listings have no point, so "near me" means the member's city.
+    const { city, country } = circleOf(asked) && !asked.city ? viewer : asked;
+    const query = selectListings(ctx, viewer, { city, country, q: asked.q, category: asked.productCategory });
+    const rows = await inTimeOrder(query, NEWEST_FIRST, window);
+    return rows.map(({ item: listing, key }) => ({ key, item: { ...listing, type: 'products' } }));
+  },
+};
