@@ -1,5 +1,5 @@
-import { applyLinkOf } from '@community/domain/jobs';
 import type { ListingDetail } from '@community/domain/listings';
+import { parsePhone } from '@community/domain/phone';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
@@ -9,22 +9,44 @@ import { Text } from '@/components/ui/Text';
 import { copyText } from '@/platform/clipboard';
 import { openLink } from '@/platform/open-link';
 
-export function ContactSeller({ listing: { contact, owner } }: { listing: ListingDetail }): ReactNode {
+export function ContactSeller({
+  listing: { contact, country, owner },
+}: {
+  listing: ListingDetail;
+}): ReactNode {
   const { t } = useTranslation('market');
   const [open, setOpen] = useState(false);
-  const link = applyLinkOf(contact);
+  const phone = parsePhone(contact, country);
+  const link = phone && `tel:${phone}`;
   const buttons = (
     <Row>
-      <Button grow variant="secondary" icon="copy-outline" label={t('contact.copy')} onPress={() => void copyText(contact)} />
+      <Button
+        grow
+        variant="secondary"
+        icon="copy-outline"
+        label={t('contact.copy')}
+        onPress={() => void copyText(contact)}
+      />
       {!!link && (
-        <Button grow icon="open-outline" label={t(link.startsWith('tel:') ? 'contact.call' : 'contact.open')} onPress={() => void openLink(link)} />
+        <Button
+          grow
+          icon="open-outline"
+          label={t(link.startsWith('tel:') ? 'contact.call' : 'contact.open')}
+          onPress={() => void openLink(link)}
+        />
       )}
     </Row>
   );
   return (
     <>
       <Button icon="call-outline" label={t('contact.button')} onPress={() => setOpen(true)} />
-      <Sheet open={open} onClose={() => setOpen(false)} title={owner.displayName} subtitle={t('contact.advice')} footer={buttons}>
+      <Sheet
+        open={open}
+        onClose={() => setOpen(false)}
+        title={owner.displayName}
+        subtitle={t('contact.advice')}
+        footer={buttons}
+      >
         <Text selectable variant="subheading">
           {contact}
         </Text>

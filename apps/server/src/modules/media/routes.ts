@@ -12,16 +12,17 @@ import { addPhoto, readPhoto } from './photos';
 const MAX_MEGABYTES = 10;
 const UPLOADS: Limit = { name: 'uploads', windowMs: DAY_MS, perAccount: 200, perAddress: 5000 };
 
-async function readUpload(request: FastifyRequest): Promise<Buffer> {
-  try {
-    const part = await request.file();
-    const bytes = await part?.toBuffer();
-    if (bytes && part?.fieldname === 'file') return bytes;
-  } catch (error) {
-    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError)
-      throw refuse(413, 'tooLarge', 'media.tooManyBytes', { limit: MAX_MEGABYTES });
-  }
+function noFile(): never {
   throw invalid({ file: 'media.noFile' });
+}
+
+async function readUpload(request: FastifyRequest): Promise<Buffer> {
+  const part = await request.file().catch(noFile);
+  if (part?.fieldname !== 'file') noFile();
+  const bytes = await part.toBuffer().catch(() => null);
+  // Reading does not always fail when the file was cut off at the limit.
+  if (part.file.truncated) throw refuse(413, 'tooLarge', 'media.tooManyBytes', { limit: MAX_MEGABYTES });
+  return bytes ?? noFile();
 }
 
 export function routes(api: Api, ctx: Context): void {
