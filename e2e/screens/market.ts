@@ -26,6 +26,8 @@ export const tour: Tour = async ({ server, openAs, look }) => {
 
   await page.goto('/listings/new');
   await pickPhotos(page, 2);
-  await page.getByRole('button', { name: 'Remove photo 2' }).scrollIntoViewIfNeeded();
+  await expect(page.getByRole('button', { name: 'Remove photo 2' })).toBeVisible({ timeout: 20_000 });
+  await expect(page.getByLabel('Uploading')).toHaveCount(0, { timeout: 20_000 });
+  await page.getByRole('button', { name: 'Add photos' }).scrollIntoViewIfNeeded();
   await look(page, 'listing-form');
 };

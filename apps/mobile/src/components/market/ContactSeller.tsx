@@ -1,3 +1,4 @@
+import { applyLinkOf } from '@community/domain/jobs';
 import type { ListingDetail } from '@community/domain/listings';
 import { parsePhone } from '@community/domain/phone';
 import { type ReactNode, useState } from 'react';
@@ -17,7 +18,7 @@ export function ContactSeller({
   const { t } = useTranslation('market');
   const [open, setOpen] = useState(false);
   const phone = parsePhone(contact, country);
-  const link = phone && `tel:${phone}`;
+  const link = phone ? `tel:${phone}` : applyLinkOf(contact);
   const buttons = (
     <Row>
       <Button
