@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { readTowns } from '../../../scripts/geonames';
+import { devDependencies as rootPackages } from '../../../package.json';
 import { devDependencies } from '../package.json';
 import { parseExtra } from './tiles/extra';
 import { readNewerPlaces } from './tiles/newer-places';
@@ -24,7 +25,8 @@ function fingerprint(extraText: string): string {
   ];
   const hash = createHash('sha256').update(extraText);
   for (const source of sources) if (!source.endsWith('.test.ts')) hash.update(readFileSync(here(source)));
-  for (const name of DATA_PACKAGES) hash.update(devDependencies[name]);
+  const versions = { ...rootPackages, ...devDependencies };
+  for (const name of DATA_PACKAGES) hash.update(versions[name]);
   return hash.digest('hex');
 }
 
