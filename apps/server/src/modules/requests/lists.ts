@@ -1,12 +1,5 @@
 import { patientGroupsFor } from '@community/domain/blood';
-import {
-  calendarDate,
-  EARTH_RADIUS_KM,
-  recordId,
-  type GeoPoint,
-  type Page,
-  type PageQuery,
-} from '@community/domain/core';
+import { calendarDate, recordId, type GeoPoint, type Page, type PageQuery } from '@community/domain/core';
 import { ALERT_RADIUS_KM } from '@community/domain/finder';
 import type { RequestFilters, RequestSummary } from '@community/domain/requests';
 import { sql, type RawBuilder } from 'kysely';
@@ -14,30 +7,21 @@ import { z } from 'zod';
 import { readDonor } from '#modules/donors';
 import { cityKeyOf } from '#modules/places';
 import type { Context } from '#platform/context';
+import { kmFrom, withinKm } from '#platform/distance';
 import { pageInTimeOrder, readPage, type TimeOrder } from '#platform/paging';
 import type { Viewer } from '#platform/viewer';
 import { isOpen, onShowTo, readableBy, selectSummaries, type SummaryQuery } from './queries';
 
 const NEWEST_FIRST: TimeOrder = { time: 'requests.createdAt', id: 'requests.id', direction: 'desc' };
-const REACH_IN_DEGREES = (ALERT_RADIUS_KM / EARTH_RADIUS_KM) * (180 / Math.PI);
 /** Stands in for an unknown distance, so that same-city requests without one come last. */
 const UNMEASURED_KM = 1000;
 
 const nearnessKey = z.tuple([z.number(), calendarDate, recordId]);
 
-/** The haversine distance of a request; null if it has no point. */
-function kmFrom({ lat, lng }: GeoPoint): RawBuilder<number | null> {
-  return sql`(case when lat is not null then ${2 * EARTH_RADIUS_KM}::float8 * asin(least(1, sqrt(
-    sind(round((lat - ${lat})::numeric, 9) / 2) ^ 2
-    + cosd(lat) * cosd(${lat}) * sind(round((lng - ${lng})::numeric, 9) / 2) ^ 2))) end)`;
-}
-
 /** The alerts' rule from the donor's side: the radius when both have a point, and otherwise the city. */
 function withinReach(cityKey: string, geo: GeoPoint | null): RawBuilder<boolean> {
   if (!geo) return sql`city_key = ${cityKey}`;
-  return sql`((lat is null and city_key = ${cityKey}) or (
-    lat between ${geo.lat - REACH_IN_DEGREES} and ${geo.lat + REACH_IN_DEGREES}
-    and ${kmFrom(geo)} <= ${ALERT_RADIUS_KM}))`;
+  return sql`((lat is null and city_key = ${cityKey}) or ${withinKm(geo, ALERT_RADIUS_KM)})`;
 }
 
 /** What a ready donor can answer: nearest first, then the soonest needed. */
