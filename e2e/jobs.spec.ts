@@ -46,12 +46,26 @@ test('Acceptance check 7: Salary validation', async ({ server, openAs }) => {
   expect((await ok(poster.get('/jobs?mine=true'))).items).toEqual([]);
 });
 
-test('Apply copies a contact that is no link, and a shared profile can be taken back', async ({ server, openAs }) => {
+test('Apply copies a contact that is no link, and a shared profile can be taken back', async ({
+  server,
+  openAs,
+}) => {
   const [poster, seeker] = [await server.member(), await server.member()];
-  await ok(seeker.put('/me/seeker', { categories: ['software'], types: ['fullTime'], experienceYears: 1, skills: [] }));
-  const job = await ok(poster.post('/jobs', jobDraft({ city: 'Dhaka', applyContact: 'javascript:alert(1)' })));
+  await ok(
+    seeker.put('/me/seeker', {
+      categories: ['software'],
+      types: ['fullTime'],
+      experienceYears: 1,
+      skills: [],
+    }),
+  );
+  const job = await ok(
+    poster.post('/jobs', jobDraft({ city: 'Dhaka', applyContact: 'javascript:alert(1)' })),
+  );
   const access = async (): Promise<number> => (await poster.get(`/seekers/${seeker.id}`)).status;
-  const page = await openAs(seeker, `/jobs/${job.id}`, { permissions: ['clipboard-read', 'clipboard-write'] });
+  const page = await openAs(seeker, `/jobs/${job.id}`, {
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
   await page.getByRole('button', { name: 'Apply' }).click();
   await page.getByRole('switch', { name: 'Share my seeker profile' }).click();
   await expect(page.getByRole('button', { name: 'Open contact' })).toBeHidden();

@@ -7,7 +7,15 @@ export const tour: Tour = async ({ server, openAs, look }) => {
   const city = unique('Sonapur');
   const poster = await server.member({ city, displayName: 'Tanvir Ahmed' });
   const seeker = await server.member({ city, displayName: 'Nusrat Jahan' });
-  await ok(seeker.put('/me/seeker', { categories: ['software'], types: ['fullTime'], experienceYears: 1, skills: ['TS', 'React Native'], visible: true }));
+  await ok(
+    seeker.put('/me/seeker', {
+      categories: ['software'],
+      types: ['fullTime'],
+      experienceYears: 1,
+      skills: ['TS', 'React Native'],
+      visible: true,
+    }),
+  );
   await ok(poster.post('/jobs', jobDraft({ title: 'Support engineer', type: 'remote', minExperience: 0 })));
   const job = await ok(poster.post('/jobs', jobDraft({ city, salaryMin: 80_000, salaryMax: 110_000 })));
 

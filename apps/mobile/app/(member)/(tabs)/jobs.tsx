@@ -2,12 +2,13 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MyJobList, OpenJobList } from '@/components/jobs/JobLists';
+import { CandidateList } from '@/components/seeker/CandidateList';
 import { TabHeader } from '@/components/shell/TabHeader';
 import { Screen } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
 import { makeStyles } from '@/theme/makeStyles';
 
-const VIEWS = ['all', 'mine'] as const;
+const VIEWS = ['all', 'candidates', 'mine'] as const;
 
 export default function JobsTab(): ReactNode {
   const { t } = useTranslation('jobs');
@@ -20,6 +21,7 @@ export default function JobsTab(): ReactNode {
         <Segments label={t('tab.views')} options={options} value={view} onChange={setView} />
       </View>
       {view === 'all' && <OpenJobList />}
+      {view === 'candidates' && <CandidateList />}
       {view === 'mine' && <MyJobList />}
     </Screen>
   );
