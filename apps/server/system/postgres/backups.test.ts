@@ -34,7 +34,7 @@ it('carries every row and photo to the embedded database and back, over what was
   });
   expect(await original.rows()).toEqual(rows);
   expect(await original.photos()).toEqual(photos);
-}, 120_000);
+});
 
 it('archives one instant of a server under writes', async () => {
   const [site, target] = [await installation('postgres'), await installation('postgres')];
