@@ -12,7 +12,7 @@ export function upload(member: Client, bytes: Buffer | string): Promise<Reply> {
   return member.post('/media', form);
 }
 
-export async function download(url: string): Promise<Buffer> {
+async function download(url: string): Promise<Buffer> {
   return Buffer.from(await (await fetch(url)).arrayBuffer());
 }
 
