@@ -24,6 +24,7 @@ export function NeedCard({ request, origin, actions }: Props): ReactNode {
   const { t } = useTranslation('requests');
   const own = useMe().id === request.ownerId;
   const standing = standingOf(request);
+  const mark = request.hidden ? ({ label: t('card.hidden'), tone: 'warning' } as const) : { label: t('card.yours') };
   const away = origin && request.geo && distanceText(distanceKm(origin, request.geo));
   return (
     <ListCard
@@ -31,14 +32,12 @@ export function NeedCard({ request, origin, actions }: Props): ReactNode {
       tone={request.status === 'open' ? 'red' : 'neutral'}
       title={request.place}
       subtitle={[request.city, away, relativeText(request.createdAt)].filter(Boolean).join(' · ')}
-      trailing={<Pill {...standing} />}
+      trailing={(own || request.hidden) && <Tag {...mark} />}
       stripe={standing.tone === 'red' ? 'red' : undefined}
       figure={bloodGroupLabel(request.bloodGroup)}
       figureNote={t('units', { count: request.units })}
       footer={
         <Row wrap gap="xs">
-          {request.hidden && <Tag tone="warning" label={t('card.hidden')} />}
-          {own && <Tag label={t('card.yours')} />}
           {request.responded ? (
             <Tag tone="success" icon="checkmark" label={t('card.offered')} />
           ) : (
@@ -46,6 +45,7 @@ export function NeedCard({ request, origin, actions }: Props): ReactNode {
               <Tag tone="success" label={t('card.offers', { count: request.offerCount })} />
             )
           )}
+          <Pill {...standing} />
         </Row>
       }
       actions={actions}

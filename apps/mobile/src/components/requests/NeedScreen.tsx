@@ -1,4 +1,5 @@
 import type { RequestDetail } from '@community/domain/requests';
+import { RADII_KM } from '@community/domain/search';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -36,8 +37,7 @@ export function NeedScreen({ need }: { need: RequestDetail }): ReactNode {
   ) : (
     <HelpBar need={need} />
   );
-  const searchWider = (): void =>
-    router.push({ pathname: '/donors', params: { forPatient: need.bloodGroup } });
+  const wider = { label: t('donors.wider'), onPress: () => searchWider(need) };
   return (
     <Screen
       title={t(own ? 'detail.yours' : 'detail.title')}
@@ -56,22 +56,21 @@ export function NeedScreen({ need }: { need: RequestDetail }): ReactNode {
             <NeedHero need={need} />
             {need.status !== 'open' && <Note tone="neutral">{t(`detail.${need.status}`)}</Note>}
             {own ? <OwnerBoard need={need} /> : <VisitorPanel need={need} />}
-            {open && <Section title={t('donors.title')} />}
+            {open && <Section title={t('donors.title')} action={wider} />}
           </>
         }
         renderItem={(donor) => <MatchingDonor need={need} donor={donor} own={own} />}
-        empty={
-          <Empty
-            compact
-            icon="search-outline"
-            title={t('donors.none')}
-            action={{ label: t('donors.wider'), onPress: searchWider }}
-          />
-        }
+        empty={<Empty compact icon="search-outline" title={t('donors.none')} />}
         footer={donors.more === 'none' && <MedicalDisclaimer />}
       />
     </Screen>
   );
+}
+
+/** Opens the donor search as wide as it goes: around the hospital, or without a point in its whole country. */
+function searchWider({ bloodGroup, geo, city, country }: RequestDetail): void {
+  const place = geo ? { ...geo, city, radiusKm: Math.max(...RADII_KM) } : {};
+  router.push({ pathname: '/donors', params: { forPatient: bloodGroup, country, ...place } });
 }
 
 function TopActions({ need, own }: { need: RequestDetail; own: boolean }): ReactNode {
