@@ -7,6 +7,7 @@ import { AlertsOffNote } from '@/components/donor/status/StatusActions';
 import { StatusHero } from '@/components/donor/status/StatusHero';
 import { AnswerableRequests } from '@/components/requests/AnswerableRequests';
 import { Button } from '@/components/ui/Button';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 
@@ -20,6 +21,7 @@ export default function DonorRegistrationScreen(): ReactNode {
     <ForDonors title={t('become.title')} otherwise={<RegistrationSteps />}>
       {(donor) => (
         <Screen title={t('register.done')} back="/blood" footer={onward}>
+          <OfflineBanner />
           <StatusHero donor={donor} />
           <AlertsOffNote />
           <Section title={t('register.answerable')}>
