@@ -5,8 +5,6 @@ import { send } from './http';
 import { currentTokens } from './session';
 import { signedOut } from './tokens';
 
-export { serverUrl } from '@/config/server';
-
 const UPLOAD_TIMEOUT_MS = 90_000;
 
 export interface CallOptions {

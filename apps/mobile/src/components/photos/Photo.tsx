@@ -6,6 +6,8 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { serverUrl } from '@/config/server';
 import { makeStyles, useTints } from '@/theme/makeStyles';
 
+export const PHOTO_ASPECT = 4 / 3;
+
 interface Props {
   url: string | null | undefined;
   /** Without one, the photo is decoration. */
@@ -21,7 +23,15 @@ interface Props {
   whole?: boolean;
 }
 
-export function Photo({ url, label, thumbnail, icon, aspectRatio = 4 / 3, size, whole }: Props): ReactNode {
+export function Photo({
+  url,
+  label,
+  thumbnail,
+  icon,
+  aspectRatio = PHOTO_ASPECT,
+  size,
+  whole,
+}: Props): ReactNode {
   const shape = useMemo(
     () => (size ? { width: size, height: size } : { width: '100%' as const, aspectRatio }),
     [size, aspectRatio],

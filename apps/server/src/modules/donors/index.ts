@@ -8,7 +8,7 @@ import { migrations } from './tables';
 
 export { confirmDonor } from './changes';
 export { readDonor } from './own-view';
-export { donorFactsOf, readPublicDonor, showDonor, type DonorFacts } from './public-view';
+export { donorFactsOf, readPublicDonor, type DonorFacts } from './public-view';
 export type { DonorRow } from './tables';
 
 export const donorsFeature: Feature = {

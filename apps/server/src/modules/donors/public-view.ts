@@ -19,7 +19,7 @@ export function donorFactsOf(ctx: Context, memberColumn: string): RawBuilder<Don
 }
 
 /** What others see of a donor, in search, on her profile and in her own preview. */
-export function showDonor(ctx: Context, { confirmedMonth, ...facts }: DonorFacts): ListedDonor {
+function showDonor(ctx: Context, { confirmedMonth, ...facts }: DonorFacts): ListedDonor {
   return { ...facts, monthsSinceConfirmed: monthsSince(confirmedMonth, ctx.clock.now()) };
 }
 

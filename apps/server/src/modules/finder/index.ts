@@ -6,7 +6,7 @@ import { donorSearch } from './search';
 import { migrations } from './tables';
 
 export { listDonors } from './listings';
-export { findRecipients, pageDonorsFor, type Need } from './needs';
+export { findRecipients, pageDonorsFor } from './needs';
 export { cityOf } from './search';
 export { chordOf, onSphere } from './sphere';
 export { codeOf } from './terms';
