@@ -5,7 +5,7 @@ import { routes } from './routes';
 import { migrations } from './tables';
 
 export { createMember, lockMember, setStanding } from './changes';
-export { addEntries, changeEntry, readEntries } from './entries';
+export { addEntries, readEntries } from './entries';
 export { readOwnProfile, saveProfile } from './profile';
 export { canSee, notBlocked, summaryOf, visibleTo } from './visibility';
 
