@@ -39,7 +39,7 @@ test('Acceptance check 1: New member setup', async ({ browser }) => {
     await expect(page).toHaveURL(`${server.url}/`);
     await expect(page.getByText('Hello, Nusrat Jahan')).toBeVisible();
     await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
-    for (const empty of ['No open requests', 'No new jobs'])
+    for (const empty of ['No open requests', 'No events coming up', 'No new jobs'])
       await expect(page.getByText(empty)).toBeVisible();
     await page.waitForLoadState('networkidle');
     await expect(page.getByRole('alert')).toHaveCount(0);

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EventCard } from '@/components/events/EventCard';
 import { JobCard } from '@/components/jobs/JobCard';
 import { NeedCard } from '@/components/requests/NeedCard';
 import { RecoveryOffer } from '@/components/trust/RecoveryOffer';
@@ -8,6 +9,7 @@ import { Note } from '@/components/ui/Note';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Section } from '@/components/ui/Section';
 import { CardSkeletons } from '@/components/ui/Skeleton';
+import { useUpcomingEvents } from '@/hooks/events/useUpcomingEvents';
 import { useNewJobs } from '@/hooks/jobs/useNewJobs';
 import type { PagedListState } from '@/hooks/list/usePagedList';
 import { useRecentRequests } from '@/hooks/requests/useRecentRequests';
@@ -30,6 +32,7 @@ export function HomeSections(): ReactNode {
         list={useRecentRequests()}
         card={(request) => <NeedCard request={request} />}
       />
+      <Preview name="events" list={useUpcomingEvents()} card={(event) => <EventCard event={event} />} />
       <Preview name="jobs" list={useNewJobs()} card={(job) => <JobCard job={job} />} />
       <RecoveryOffer />
     </>

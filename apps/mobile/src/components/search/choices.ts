@@ -2,6 +2,7 @@ import { BLOOD_GROUPS, bloodGroupLabel } from '@community/domain/blood';
 import { JOB_CATEGORIES, JOB_TYPES } from '@community/domain/job-kinds';
 import { countryName } from '@community/domain/places';
 import { RADII_KM } from '@community/domain/search';
+import { categoryOptions } from '@/components/market/wording';
 import type { Option } from '@/components/ui/Chip';
 import { digitsText } from '@/config/format';
 import { i18n, useLanguage } from '@/config/i18n';
@@ -18,6 +19,8 @@ export function choicesOf(name: FilterName): Option<string | number>[] {
       return JOB_CATEGORIES.map((value) => ({ value, label: i18n.t(`jobs:category.${value}`) }));
     case 'jobType':
       return JOB_TYPES.map((value) => ({ value, label: i18n.t(`jobs:type.${value}`) }));
+    case 'productCategory':
+      return categoryOptions(i18n.getFixedT(null, 'market'));
     default:
       return [];
   }

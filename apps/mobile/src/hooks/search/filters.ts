@@ -1,4 +1,6 @@
+import { optional } from '@community/domain/core';
 import { jobSearchFilters } from '@community/domain/jobs';
+import { PRODUCT_CATEGORIES } from '@community/domain/listings';
 import { filterApplies, RESULT_TYPES } from '@community/domain/search';
 import { z } from 'zod';
 
@@ -6,18 +8,20 @@ export const TYPE_CHOICES = ['all', ...RESULT_TYPES] as const;
 export type TypeChoice = (typeof TYPE_CHOICES)[number];
 
 /** The sheet's filters. A radius means "near me", so a link never holds the member's position. */
-export const sheetFilters = jobSearchFilters.pick({
-  radiusKm: true,
-  city: true,
-  country: true,
-  profession: true,
-  institute: true,
-  batchYear: true,
-  bloodGroup: true,
-  jobCategory: true,
-  jobType: true,
-  experience: true,
-});
+export const sheetFilters = jobSearchFilters
+  .pick({
+    radiusKm: true,
+    city: true,
+    country: true,
+    profession: true,
+    institute: true,
+    batchYear: true,
+    bloodGroup: true,
+    jobCategory: true,
+    jobType: true,
+    experience: true,
+  })
+  .extend({ productCategory: optional(z.enum(PRODUCT_CATEGORIES)) });
 export type Filters = z.output<typeof sheetFilters>;
 export type FilterName = keyof Filters;
 export const FILTER_NAMES = sheetFilters.keyof().options;
