@@ -20,7 +20,8 @@ const UNUSED = [
 
 /** Babel writes these into its output, and Metro's own cache key knows none of them. */
 function cacheVersion() {
-  const hash = createHash('sha1');
+  // A DOM component's output holds its absolute path, so two checkouts cannot share a cache.
+  const hash = createHash('sha1').update(__dirname);
   for (const file of ['./babel.config.js', './app.config.ts', './metro/paper-mappings.js']) {
     hash.update(readFileSync(require.resolve(file)));
   }
