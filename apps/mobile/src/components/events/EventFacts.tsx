@@ -6,11 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/IconButton';
 import { LinkRow, RowGroup, ValueRow } from '@/components/ui/Rows';
 import { copyText } from '@/platform/clipboard';
-import { openLink } from '@/platform/open-link';
 import { clocksDiffer, deviceZone, spanText, zoneCity } from './wording';
 
-const mapPage = ({ lat, lng }: GeoPoint): string =>
-  `https://www.openstreetmap.org/?mlat=${lat}&mlon=${lng}&zoom=17`;
+/** The form that map apps take in their search box. */
+const pointText = ({ lat, lng }: GeoPoint): string => `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 
 /** When, where and who. The time is the venue's, and the viewer's too if her clock differs. */
 export function EventFacts({ event }: { event: EventDetail }): ReactNode {
@@ -41,8 +40,8 @@ export function EventFacts({ event }: { event: EventDetail }): ReactNode {
           geo && (
             <IconButton
               icon="map-outline"
-              label={t('directions')}
-              onPress={() => void openLink(mapPage(geo))}
+              label={t('copyPoint')}
+              onPress={() => void copyText(pointText(geo))}
             />
           )
         }

@@ -5,7 +5,7 @@ import { deliverAlerts } from './sending';
 import { migrations } from './tables';
 
 export { dropAlerts, markSeen } from './inbox';
-export { muteAlerts, sendAlerts } from './sending';
+export { muteAlerts, recallAlerts, sendAlerts } from './sending';
 
 export const alertsFeature: Feature = {
   migrations,

@@ -52,6 +52,18 @@ export async function muteAlerts(tx: Context, targetId: string, kinds: AlertKind
     .execute();
 }
 
+/** Takes back the alerts that have reached nobody yet, and says how many there were. */
+export async function recallAlerts(tx: Context, targetId: string, kind: AlertKind): Promise<number> {
+  const { numDeletedRows } = await tx.db
+    .deleteFrom('alerts')
+    .where('targetId', '=', targetId)
+    .where('kind', '=', kind)
+    .where('sentAt', 'is', null)
+    .where('seenAt', 'is', null)
+    .executeTakeFirst();
+  return Number(numDeletedRows);
+}
+
 /** Sends each waiting alert to its member's sockets. Marking it first means that only one server does. */
 export async function deliverAlerts(ctx: Context, memberIds: string[]): Promise<void> {
   const here = memberIds.filter(ctx.realtime.isConnectedHere);

@@ -9,7 +9,7 @@ import {
   type RequestInput,
 } from '@community/domain/requests';
 import type { FastifyRequest } from 'fastify';
-import { muteAlerts } from '#modules/alerts';
+import { muteAlerts, recallAlerts } from '#modules/alerts';
 import { lockMember } from '#modules/members';
 import { cityKeyOf } from '#modules/places';
 import type { Context } from '#platform/context';
@@ -81,9 +81,16 @@ function editRequest(ctx: Context, caller: Caller, id: string, edits: Partial<Re
     const request = { ...saved, ...fields };
     if (isDeepStrictEqual(request, saved)) return;
     await spend(tx, EDITS, caller);
-    await tx.db.updateTable('requests').set(fields).where('id', '=', id).execute();
+    const groupChanged = request.bloodGroup !== saved.bloodGroup;
+    // Alerts that are still waiting name the wrong group, so their places go to the right donors.
+    if (groupChanged) request.alertsSent -= await recallAlerts(tx, id, 'request:new');
+    await tx.db
+      .updateTable('requests')
+      .set({ ...fields, alertsSent: request.alertsSent })
+      .where('id', '=', id)
+      .execute();
     await notify(tx, request, 'request:changed', await responderIds(tx, id));
-    if (request.bloodGroup !== saved.bloodGroup) {
+    if (groupChanged) {
       await muteAlerts(tx, id, CALLS_FOR_HELP);
       await dropUnsuitableOffers(tx, request);
     }

@@ -116,6 +116,23 @@ describe('who is alerted', () => {
     expect(await alertsOf(early, 'request:changed')).toHaveLength(1);
   });
 
+  it('replaces the alerts still waiting when the group is corrected', async () => {
+    const { owner, donor, post } = await town();
+    const donors = [
+      await donor({ bloodGroup: 'A+' }),
+      await donor({ bloodGroup: 'O-' }),
+      await donor({ bloodGroup: 'B+' }),
+    ];
+    const { id } = await post({ bloodGroup: 'A+' });
+    await ok(owner.patch(`/requests/${id}`, { bloodGroup: 'B+' }));
+    const inboxes = await Promise.all(donors.map((one) => alertsOf(one, 'request:new')));
+    expect(inboxes.map((inbox) => inbox.map(({ details }) => details.bloodGroup))).toEqual([
+      [],
+      ['B+'],
+      ['B+'],
+    ]);
+  });
+
   it('sends a saved alert on the next connection, once, without the phone', async () => {
     const { donor, post } = await town();
     const away = await donor();
