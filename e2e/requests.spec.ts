@@ -182,7 +182,9 @@ test('From the Blood tab, two taps find donors; an owner asks one, edits her req
   await button(page, 'Share this request').click();
   await expect
     .poll(() => page.evaluate(() => navigator.clipboard.readText()))
-    .toMatch(/^A\+ blood needed: 2 units\nCity Clinic, .+\nNeeded by .+\nCall \+8801712345678\nhttp.+\/requests\//);
+    .toMatch(
+      /^A\+ blood needed: 2 units\nCity Clinic, .+\nNeeded by .+\nCall \+8801712345678\nhttp.+\/requests\//,
+    );
 
   await button(page, 'Search further away').click();
   await expect(page).toHaveURL(/\/donors\?forPatient=A%2B&country=BD$/);

@@ -1,11 +1,18 @@
 import type { Page } from '@community/domain/core';
-import type { ListingChanges, ListingDetail, ListingFilters, ListingInput, ListingSummary } from '@community/domain/listings';
+import type {
+  ListingChanges,
+  ListingDetail,
+  ListingFilters,
+  ListingInput,
+  ListingSummary,
+} from '@community/domain/listings';
 import { api } from './client';
 
 export const listListings = (params: ListingFilters, signal: AbortSignal): Promise<Page<ListingSummary>> =>
   api.get('/listings', { params, signal });
 
-export const getListing = (id: string): Promise<ListingDetail> => api.get(`/listings/${encodeURIComponent(id)}`);
+export const getListing = (id: string): Promise<ListingDetail> =>
+  api.get(`/listings/${encodeURIComponent(id)}`);
 
 export const createListing = (listing: ListingInput, idempotencyKey: string): Promise<ListingDetail> =>
   api.post('/listings', listing, { idempotencyKey });

@@ -41,7 +41,14 @@ export default function MarketTab(): ReactNode {
         list={list}
         header={header}
         renderItem={(listing) => <ListingCard listing={listing} />}
-        empty={<Empty icon="storefront-outline" title={t(`empty.${view}`)} message={t('empty.message')} action={category && showAll} />}
+        empty={
+          <Empty
+            icon="storefront-outline"
+            title={t(`empty.${view}`)}
+            message={t('empty.message')}
+            action={category && showAll}
+          />
+        }
       />
     </Screen>
   );

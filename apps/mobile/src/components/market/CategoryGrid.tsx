@@ -41,5 +41,11 @@ export function CategoryGrid({ value: chosen, onChange }: Props): ReactNode {
 
 const useStyles = makeStyles(({ radius, space }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
-  cell: { width: '25%', alignItems: 'center', gap: space.xs, paddingVertical: space.sm, borderRadius: radius.tile },
+  cell: {
+    width: '25%',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingVertical: space.sm,
+    borderRadius: radius.tile,
+  },
 }));

@@ -1,4 +1,9 @@
-import { CONDITIONS, LISTING_KINDS, type ListingDetail, MAX_LISTING_PHOTOS } from '@community/domain/listings';
+import {
+  CONDITIONS,
+  LISTING_KINDS,
+  type ListingDetail,
+  MAX_LISTING_PHOTOS,
+} from '@community/domain/listings';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -31,16 +36,38 @@ export function ListingForm({ listing }: { listing?: ListingDetail }): ReactNode
       submitLabel={listing ? common('save') : t('form.post')}
     >
       <TextField control={control} name="title" label={t('form.title')} icon="pricetag-outline" />
-      <SelectField control={control} name="category" label={t('form.category')} icon="grid-outline" options={categoryOptions(t)} />
+      <SelectField
+        control={control}
+        name="category"
+        label={t('form.category')}
+        icon="grid-outline"
+        options={categoryOptions(t)}
+      />
       <ChoiceField control={control} name="kind" label={t('form.kind')} options={kinds} />
-      {kind === 'product' && <ChoiceField control={control} name="condition" label={t('form.condition')} options={conditions} />}
+      {kind === 'product' && (
+        <ChoiceField control={control} name="condition" label={t('form.condition')} options={conditions} />
+      )}
       <AmountField control={control} name="price" label={t('form.price')} hint={t('form.priceHint')} />
       <CurrencyField control={control} name="currency" label={common('currency')} />
-      <PhotoField optional control={control} name="photoUrls" max={MAX_LISTING_PHOTOS} label={t('form.photos')} hint={t('form.photosHint', { max: MAX_LISTING_PHOTOS })} />
+      <PhotoField
+        optional
+        control={control}
+        name="photoUrls"
+        max={MAX_LISTING_PHOTOS}
+        label={t('form.photos')}
+        hint={t('form.photosHint', { max: MAX_LISTING_PHOTOS })}
+      />
       <CountryField />
       <CityField />
       <TextField multiline control={control} name="description" label={t('form.description')} />
-      <TextField control={control} name="contact" label={t('form.contact')} hint={t('form.contactHint')} icon="call-outline" autoCapitalize="none" />
+      <TextField
+        control={control}
+        name="contact"
+        label={t('form.contact')}
+        hint={t('form.contactHint')}
+        icon="call-outline"
+        autoCapitalize="none"
+      />
     </FormFrame>
   );
 }

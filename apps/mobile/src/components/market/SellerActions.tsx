@@ -13,7 +13,11 @@ export function EditAndDelete({ id }: { id: string }): ReactNode {
   const deletion = useDeleteListing(id);
   return (
     <>
-      <IconButton icon="create-outline" label={t('form.edit')} onPress={() => router.push(`/listings/${id}/edit`)} />
+      <IconButton
+        icon="create-outline"
+        label={t('form.edit')}
+        onPress={() => router.push(`/listings/${id}/edit`)}
+      />
       <IconButton icon="trash-outline" label={t('delete')} onPress={() => setAsking(true)} />
       <ConfirmSheet
         open={asking}

@@ -17,7 +17,11 @@ export const CATEGORY_ICONS: Record<ProductCategory, IconName> = {
 };
 
 export function categoryOptions(t: Words): { value: ProductCategory; label: string; icon: IconName }[] {
-  return PRODUCT_CATEGORIES.map((value) => ({ value, label: t(`categories.${value}`), icon: CATEGORY_ICONS[value] }));
+  return PRODUCT_CATEGORIES.map((value) => ({
+    value,
+    label: t(`categories.${value}`),
+    icon: CATEGORY_ICONS[value],
+  }));
 }
 
 export function priceText(t: Words, { priceMinor, currency }: ListingSummary): string {

@@ -24,7 +24,9 @@ export function NeedCard({ request, origin, actions }: Props): ReactNode {
   const { t } = useTranslation('requests');
   const own = useMe().id === request.ownerId;
   const standing = standingOf(request);
-  const mark = request.hidden ? ({ label: t('card.hidden'), tone: 'warning' } as const) : { label: t('card.yours') };
+  const mark = request.hidden
+    ? ({ label: t('card.hidden'), tone: 'warning' } as const)
+    : { label: t('card.yours') };
   const away = origin && request.geo && distanceText(distanceKm(origin, request.geo));
   return (
     <ListCard

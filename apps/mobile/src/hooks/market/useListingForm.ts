@@ -27,9 +27,22 @@ function blank({ city, country, phoneVisible, contactPhone }: OwnProfile): Typed
 }
 
 function filled(listing: ListingDetail): Typed {
-  const { title, category, kind, condition, currency, photoUrls, city, country, description, contact } = listing;
+  const { title, category, kind, condition, currency, photoUrls, city, country, description, contact } =
+    listing;
   const price = amountText(listing.priceMinor, minorUnitsOf(currency));
-  return { title, category, kind, condition, price, currency, photoUrls, city, country, description, contact };
+  return {
+    title,
+    category,
+    kind,
+    condition,
+    price,
+    currency,
+    photoUrls,
+    city,
+    country,
+    description,
+    contact,
+  };
 }
 
 /** The form for a new listing, or for changes to this one. */

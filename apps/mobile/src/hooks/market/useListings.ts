@@ -15,7 +15,11 @@ export function useListings(filters: ListingFilters): PagedListState<ListingSumm
 
 /** Not kept on the device, since the contact is usually another member's phone. */
 export function useListing(id: string): UseQueryResult<ListingDetail> {
-  return useQuery({ queryKey: ['listings', 'one', id], queryFn: () => getListing(id), meta: { persist: false } });
+  return useQuery({
+    queryKey: ['listings', 'one', id],
+    queryFn: () => getListing(id),
+    meta: { persist: false },
+  });
 }
 
 export function useListingStatus(id: string): ActionState<ListingDetail['status']> {

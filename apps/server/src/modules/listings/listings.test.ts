@@ -8,8 +8,10 @@ import { serverForFile } from '#testing/suite';
 const server = await serverForFile();
 const jpeg = await plainImage(40, 30).jpeg().toBuffer();
 
-const list = (seller: Client, changes: object = {}): Promise<Json> => ok(seller.post('/listings', { ...DESK, ...changes }));
-const idsAt = async (member: Client, path: string): Promise<string[]> => (await allItems(member, path)).map(({ id }) => id);
+const list = (seller: Client, changes: object = {}): Promise<Json> =>
+  ok(seller.post('/listings', { ...DESK, ...changes }));
+const idsAt = async (member: Client, path: string): Promise<string[]> =>
+  (await allItems(member, path)).map(({ id }) => id);
 const photosOf = (member: Client, length: number): Promise<string[]> =>
   Promise.all(Array.from({ length }, async () => (await ok(upload(member, jpeg))).url));
 const statusesOf = (urls: string[]): Promise<number[]> =>

@@ -52,7 +52,11 @@ function selectListings(
     .where(visibleTo(viewer.id, 'listings.ownerId'));
 }
 
-export function listListings(ctx: Context, viewer: Viewer, filters: ListingFilters): Promise<Page<ListingSummary>> {
+export function listListings(
+  ctx: Context,
+  viewer: Viewer,
+  filters: ListingFilters,
+): Promise<Page<ListingSummary>> {
   return pageInTimeOrder(selectListings(ctx, viewer, filters), NEWEST_FIRST, filters);
 }
 

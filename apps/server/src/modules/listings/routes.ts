@@ -1,5 +1,11 @@
 import { DAY_MS, idParams, pageOf } from '@community/domain/core';
-import { listingChanges, listingDetail, listingFilters, listingInput, listingSummary } from '@community/domain/listings';
+import {
+  listingChanges,
+  listingDetail,
+  listingFilters,
+  listingInput,
+  listingSummary,
+} from '@community/domain/listings';
 import type { Context } from '#platform/context';
 import { noContent, type Api } from '#platform/http/api';
 import { createOnce } from '#platform/idempotency';
@@ -24,7 +30,13 @@ export function routes(api: Api, ctx: Context): void {
   );
   api.post(
     '/listings',
-    { schema: { summary: 'List a product or a service', body: listingInput, response: { 201: listingDetail } } },
+    {
+      schema: {
+        summary: 'List a product or a service',
+        body: listingInput,
+        response: { 201: listingDetail },
+      },
+    },
     async (request, reply) => {
       const id = await createOnce(ctx, request, async (tx, id) => {
         await spend(tx, NEW_LISTINGS, request);
@@ -33,8 +45,10 @@ export function routes(api: Api, ctx: Context): void {
       return reply.code(201).send(await readListing(ctx, request.viewer.id, id));
     },
   );
-  api.get('/listings/:id', { schema: { ...one, summary: 'A listing, with its seller' } }, ({ viewer, params }) =>
-    readListing(ctx, viewer.id, params.id),
+  api.get(
+    '/listings/:id',
+    { schema: { ...one, summary: 'A listing, with its seller' } },
+    ({ viewer, params }) => readListing(ctx, viewer.id, params.id),
   );
   api.patch(
     '/listings/:id',

@@ -1,4 +1,9 @@
-import { conditionOf, listingProblems, type ListingChanges, type ListingInput } from '@community/domain/listings';
+import {
+  conditionOf,
+  listingProblems,
+  type ListingChanges,
+  type ListingInput,
+} from '@community/domain/listings';
 import type { RawBuilder } from 'kysely';
 import { attachPhotos } from '#modules/media';
 import { cityKeyOf } from '#modules/places';
@@ -25,7 +30,12 @@ function derive(listing: ListingInput & { country: string }): Derived {
   };
 }
 
-export async function createListing(tx: Context, viewer: Viewer, id: string, input: ListingInput): Promise<void> {
+export async function createListing(
+  tx: Context,
+  viewer: Viewer,
+  id: string,
+  input: ListingInput,
+): Promise<void> {
   const listing = { ...input, country: input.country ?? viewer.country, photoUrls: input.photoUrls ?? [] };
   await tx.db
     .insertInto('listings')
@@ -38,7 +48,12 @@ async function requireOwner(ctx: Context, viewerId: string, id: string): Promise
   if ((await readListing(ctx, viewerId, id)).ownerId !== viewerId) throw notYours();
 }
 
-export function changeListing(ctx: Context, viewerId: string, id: string, changes: ListingChanges): Promise<void> {
+export function changeListing(
+  ctx: Context,
+  viewerId: string,
+  id: string,
+  changes: ListingChanges,
+): Promise<void> {
   return ctx.transaction(async (tx) => {
     await requireOwner(tx, viewerId, id);
     const saved = found(
@@ -55,7 +70,11 @@ export function changeListing(ctx: Context, viewerId: string, id: string, change
 
 /** Erases a listing with its photos. */
 export async function eraseListing(tx: Context, id: string): Promise<void> {
-  const erased = await tx.db.deleteFrom('listings').where('id', '=', id).returning('ownerId').executeTakeFirst();
+  const erased = await tx.db
+    .deleteFrom('listings')
+    .where('id', '=', id)
+    .returning('ownerId')
+    .executeTakeFirst();
   if (erased) await attachPhotos(tx, erased.ownerId, id, []);
 }
 

@@ -9,5 +9,10 @@ it.each([
 ])('stores %s upright and without tags', async (name, width, height) => {
   const { full } = await prepareImages(await readFile(`../shared/outside/exif/${name}`));
   const stored = await sharp(full).metadata();
-  expect([stored.width, stored.height, stored.orientation, stored.exif]).toEqual([width, height, undefined, undefined]);
+  expect([stored.width, stored.height, stored.orientation, stored.exif]).toEqual([
+    width,
+    height,
+    undefined,
+    undefined,
+  ]);
 });

@@ -36,7 +36,9 @@ describe('an upload', () => {
   it('loses its GPS tags, and is not enlarged', async () => {
     const place = { IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '23/1 46/1 52/1' } };
     const tagged = await plainImage(400, 300).withExif(place).jpeg().toBuffer();
-    const { width, height, exif, xmp } = await measure(server.url + (await add(await server.member(), tagged)));
+    const { width, height, exif, xmp } = await measure(
+      server.url + (await add(await server.member(), tagged)),
+    );
     expect([width, height, exif, xmp]).toEqual([400, 300, undefined, undefined]);
   });
 
@@ -58,7 +60,10 @@ describe('an upload', () => {
       [Buffer.alloc(11 * 1024 * 1024), 413, /10 MB/],
     ];
     for (const [bytes, status, message] of cases)
-      expect(await upload(member, bytes)).toMatchObject({ status, body: { error: { message: expect.stringMatching(message) } } });
+      expect(await upload(member, bytes)).toMatchObject({
+        status,
+        body: { error: { message: expect.stringMatching(message) } },
+      });
     expect((await member.post('/media', new FormData())).status).toBe(400);
     expect(await readdir(folder)).toEqual(before);
   });
@@ -104,6 +109,10 @@ describe('the sweep', () => {
     expect([await filesOf(stray), await statusOf(unused)]).toEqual([[], 200]);
     server.clock.advance({ days: 2 });
     await server.sweep();
-    expect([await statusOf(used), await statusOf(unused), await filesOf(photoIdOf(unused))]).toEqual([200, 404, []]);
+    expect([await statusOf(used), await statusOf(unused), await filesOf(photoIdOf(unused))]).toEqual([
+      200,
+      404,
+      [],
+    ]);
   });
 });

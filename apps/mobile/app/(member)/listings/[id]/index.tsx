@@ -18,8 +18,16 @@ export default function ListingScreen(): ReactNode {
   const me = useMe();
   const listing = refusalOf(query.error)?.status === 404 ? undefined : query.data;
   const mine = listing?.ownerId === me.id;
-  const actions = mine ? <EditAndDelete id={id} /> : listing && <ReportAction targetType="listing" targetId={id} />;
-  const footer = mine ? <SoldButton listing={listing} /> : listing?.status === 'active' && <ContactSeller listing={listing} />;
+  const actions = mine ? (
+    <EditAndDelete id={id} />
+  ) : (
+    listing && <ReportAction targetType="listing" targetId={id} />
+  );
+  const footer = mine ? (
+    <SoldButton listing={listing} />
+  ) : (
+    listing?.status === 'active' && <ContactSeller listing={listing} />
+  );
 
   return (
     <Screen title={t('listing')} back="/market" actions={actions} footer={footer}>
