@@ -92,6 +92,6 @@ it('keeps nothing of an upload that breaks off', async () => {
 
   expect(await server.stop()).toBe(0);
   expect(await mediaFiles()).toEqual([]);
-  expect((await site.rows()).media).toEqual([]);
+  expect((await site.rows()).photos).toEqual([]);
   expect(server.output()).not.toContain('"status":500');
 });
