@@ -4,8 +4,10 @@ import {
   appendFileSync,
   chownSync,
   existsSync,
+  mkdirSync,
   mkdtempSync,
   readdirSync,
+  readFileSync,
   realpathSync,
   rmSync,
   writeFileSync,
@@ -21,12 +23,13 @@ export interface ThrowawayPostgres {
   /** Ends it as a crash would, keeping its data. */
   crash(): Promise<void>;
   resume(): Promise<void>;
-  /** Ends it and deletes its data. */
+  /** Ends it for good. */
   stop(): void;
 }
 
 const DEBIAN_HOME = '/usr/lib/postgresql';
 const NOBODY = 65534;
+const NEW_CLUSTER = '-U postgres --pwfile=password --auth=scram-sha-256 -E UTF8 --locale=C.UTF-8 --no-sync';
 
 /** The folder of PostgreSQL's server programs, which Debian keeps off PATH. */
 export function findPostgres(): string | undefined {
@@ -44,31 +47,28 @@ export function ensurePostgres(): string {
   return programs;
 }
 
-/** Starts a private PostgreSQL on a spare loopback port. `settings` are lines of postgresql.conf. */
+/**
+ * Starts a private PostgreSQL on a spare loopback port. `settings` are lines of postgresql.conf.
+ * Its data is deleted when it stops, unless it is in a `keptIn` folder.
+ */
 export async function startPostgres(
   settings: Record<string, string> = { fsync: 'off' },
+  keptIn?: string,
 ): Promise<ThrowawayPostgres> {
   const programs = ensurePostgres();
-  const home = mkdtempSync(join(tmpdir(), 'community-postgres-'));
-  const [port, password] = [await freePort(), randomUUID()];
+  const home = keptIn ?? mkdtempSync(join(tmpdir(), 'community-postgres-'));
+  mkdirSync(home, { recursive: true });
   // PostgreSQL refuses to run as root.
   const options = { cwd: home, ...(isRoot && { uid: NOBODY, gid: NOBODY }) };
   if (isRoot) chownSync(home, NOBODY, NOBODY);
   const run = async (program: string, ...args: string[]): Promise<void> =>
     void (await promisify(execFile)(join(programs, program), ['-D', 'data', ...args], options));
 
-  writeFileSync(join(home, 'password'), password, { mode: 0o644 });
-  await run(
-    'initdb',
-    '-U',
-    'postgres',
-    '--pwfile=password',
-    '--auth=scram-sha-256',
-    '-E',
-    'UTF8',
-    '--locale=C.UTF-8',
-    '--no-sync',
-  );
+  if (!existsSync(join(home, 'data'))) {
+    writeFileSync(join(home, 'password'), randomUUID(), { mode: 0o644 });
+    await run('initdb', ...NEW_CLUSTER.split(' '));
+  }
+  const [port, password] = [await freePort(), readFileSync(join(home, 'password'), 'utf8')];
   const all = {
     port,
     listen_addresses: '127.0.0.1',
@@ -82,14 +82,15 @@ export async function startPostgres(
   function stop(): void {
     process.off('exit', stop);
     if (existsSync(join(home, 'data/postmaster.pid'))) {
-      execFileSync(join(programs, 'pg_ctl'), ['-D', 'data', 'stop', '-m', 'immediate'], options);
+      const mode = keptIn ? 'fast' : 'immediate';
+      execFileSync(join(programs, 'pg_ctl'), ['-D', 'data', 'stop', '-m', mode], options);
     }
-    rmSync(home, { recursive: true, force: true });
+    if (!keptIn) rmSync(home, { recursive: true, force: true });
   }
 
   const resume = (): Promise<void> => run('pg_ctl', 'start', '--log=log');
-  process.on('exit', stop);
   await resume();
+  process.on('exit', stop);
   return {
     url: `postgres://postgres:${password}@127.0.0.1:${port}/postgres`,
     crash: () => run('pg_ctl', 'stop', '-m', 'immediate'),
