@@ -21,6 +21,8 @@ export interface Context extends Services {
   now(): string;
   /** Runs the work in one transaction, or in the current one. Use only `tx` inside. */
   transaction<T>(work: (tx: Context) => Promise<T>): Promise<T>;
+  /** Holds work until the transaction's last step, where each key's runs once; outside one, runs it now. */
+  beforeCommit(key: string, work: () => Promise<void>): Promise<void>;
   /** Holds an effect until the transaction has committed; outside one, runs it now. */
   afterCommit(effect: () => void): void;
 }
@@ -30,17 +32,22 @@ export function createContext(db: Db, services: Services): Context {
     ...services,
     db,
     now: () => services.clock.now().toISOString(),
+    beforeCommit: (_key, work) => work(),
     afterCommit: (effect) => effect(),
     async transaction(work) {
       const effects: (() => void)[] = [];
-      const result = await db.transaction().execute((trx) => {
+      const lastSteps = new Map<string, () => Promise<void>>();
+      const result = await db.transaction().execute(async (trx) => {
         const tx: Context = {
           ...ctx,
           db: trx,
           transaction: (inner) => inner(tx),
+          beforeCommit: async (key, step) => void lastSteps.set(key, step),
           afterCommit: (effect) => effects.push(effect),
         };
-        return work(tx);
+        const outcome = await work(tx);
+        for (const step of lastSteps.values()) await step();
+        return outcome;
       });
       effects.forEach((effect) => effect());
       return result;

@@ -73,3 +73,10 @@ export async function runHooks(
 ): Promise<void> {
   for (const feature of tx.features) await run(feature);
 }
+
+type MemberHook = MemberHooks['onMemberChanged'];
+
+/** A hook that refreshes a member's copy in an index once, at the end, however many changes a save makes. */
+export function oncePerSave(index: string, refresh: MemberHook): MemberHook {
+  return (tx, memberId) => tx.beforeCommit(`${index}:${memberId}`, () => refresh(tx, memberId));
+}
