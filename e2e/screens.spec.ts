@@ -11,6 +11,7 @@ for (const file of readdirSync(new URL('screens', import.meta.url))) {
     page,
   }) => {
     test.slow();
+    if (process.env.SCREENSHOTS) test.setTimeout(0);
     const { tour }: { tour: Tour } = await import(`./screens/${file}`);
     await tour({ server, openAs, page, look: (shown, name) => inspectScreen(shown, `${feature}-${name}`) });
   });

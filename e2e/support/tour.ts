@@ -3,6 +3,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 import type { TestServer } from '../../apps/server/testing/server';
 import type { OpenAs } from './fixtures';
+import { saveVariants, settle } from './variants';
 
 interface TourTools {
   server: TestServer;
@@ -16,14 +17,6 @@ interface TourTools {
 /** A walk through one feature's screens, with the data that they need. */
 export type Tour = (tools: TourTools) => Promise<void>;
 
-async function switchTheme(page: Page, colorScheme: 'dark' | 'light'): Promise<void> {
-  await page.emulateMedia({ colorScheme });
-  await page.evaluate(async () => {
-    await document.fonts.ready;
-    await new Promise((done) => requestAnimationFrame(() => requestAnimationFrame(done)));
-  });
-}
-
 async function seriousFindings(axe: AxeBuilder): Promise<string[]> {
   // The legacy mode runs in the page itself, and spares a second page for each screen.
   const { violations } = await axe.setLegacyMode().analyze();
@@ -34,10 +27,11 @@ async function seriousFindings(axe: AxeBuilder): Promise<string[]> {
     );
 }
 
-/** Runs axe on the screen in both themes and, with SCREENSHOTS set to a folder, saves a picture of each. */
+/** Runs axe on the screen in both themes and, with SCREENSHOTS set to a folder, saves pictures of it. */
 export async function inspectScreen(page: Page, name: string): Promise<void> {
   for (const theme of ['light', 'dark'] as const) {
-    await switchTheme(page, theme);
+    await page.emulateMedia({ colorScheme: theme });
+    await settle(page);
     if (process.env.SCREENSHOTS)
       await page.screenshot({ path: join(process.env.SCREENSHOTS, `${name}-${theme}.png`) });
     const axe = new AxeBuilder({ page }).options({ resultTypes: ['violations'] });
@@ -45,4 +39,5 @@ export async function inspectScreen(page: Page, name: string): Promise<void> {
     const findings = await seriousFindings(theme === 'dark' ? axe : axe.withRules('color-contrast'));
     expect.soft(findings, `${name}, ${theme}`).toEqual([]);
   }
+  if (process.env.SCREENSHOTS) await saveVariants(page, join(process.env.SCREENSHOTS, name));
 }

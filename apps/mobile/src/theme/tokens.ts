@@ -41,4 +41,9 @@ export const typeScale = {
   label: { fontSize: 11, lineHeight: 16, fontWeight: '700', letterSpacing: 1.1, textTransform: 'uppercase' },
 } as const;
 
+/** The most points that the system's text size adds. Body text doubles, and a heading stays larger than it. */
+export const TEXT_GROWTH = 13;
+
+export const largestScale = (fontSize: number): number => 1 + TEXT_GROWTH / fontSize;
+
 export type TextVariant = keyof typeof typeScale;

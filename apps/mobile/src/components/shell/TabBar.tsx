@@ -31,7 +31,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 
   return (
     <View style={[styles.bar, aboveHomeBar]}>
-      <View role="tablist" style={styles.tabs}>
+      <View role="tablist" testID="tab-bar" style={styles.tabs}>
         {TABS.map(({ name, icon }) => {
           const active = state.routes[state.index]?.name === name;
           const ink = active ? 'red' : 'muted';

@@ -21,7 +21,7 @@ interface Props {
   variant?: keyof typeof INKS;
   icon?: IconName;
   small?: boolean;
-  /** Shares a row equally with its neighbours. */
+  /** Shares a row with its neighbours. In a row that wraps, long labels each get a line. */
   grow?: boolean;
   loading?: boolean;
   disabled?: boolean;
@@ -71,7 +71,7 @@ const useStyles = makeStyles(({ colors, tones, radius, space, size }) => ({
     borderWidth: 1,
   },
   small: { minHeight: size.touch, borderRadius: radius.tile, paddingHorizontal: space.card, gap: 6 },
-  grow: { flex: 1 },
+  grow: { flexGrow: 1, flexShrink: 1 },
   label: { flexShrink: 1 },
   primary: { backgroundColor: colors.red, borderColor: colors.red },
   secondary: { backgroundColor: colors.input, borderColor: tones.neutral.border },

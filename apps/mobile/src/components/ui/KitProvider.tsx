@@ -4,6 +4,7 @@ import { type ComponentProps, type ReactNode, useEffect, useMemo } from 'react';
 import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { restoreLanguage, useLanguage } from '@/config/i18n';
+import { onStoredElsewhere } from '@/platform/other-tabs';
 import { dressPage } from '@/platform/page';
 import { paperTheme } from '@/theme/paper';
 import { themes } from '@/theme/themes';
@@ -16,6 +17,11 @@ const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>['settings'] = {
   icon: ({ name, size, color }) => <Ionicons aria-hidden name={name as IconName} size={size} color={color} />,
 };
 
+/** If another language's words cannot be fetched, the app stays usable in the present one. */
+function followLanguage(): void {
+  restoreLanguage().catch(() => undefined);
+}
+
 /** Gives the app its theme, language, status bar and toasts. */
 export function KitProvider({ children }: { children: ReactNode }): ReactNode {
   const { appearance } = useAppearance();
@@ -25,8 +31,10 @@ export function KitProvider({ children }: { children: ReactNode }): ReactNode {
   const paper = useMemo(() => paperTheme(theme), [theme]);
 
   useEffect(() => dressPage(theme, appearance === 'system', language), [theme, appearance, language]);
-  // If another language's words cannot be fetched, the app stays usable in English.
-  useEffect(() => void restoreLanguage().catch(() => undefined), []);
+  useEffect(() => {
+    followLanguage();
+    return onStoredElsewhere(followLanguage);
+  }, []);
 
   return (
     <ThemeContext value={theme}>

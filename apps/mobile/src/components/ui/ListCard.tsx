@@ -50,7 +50,11 @@ export function ListCard({ stripe, actions, onPress, children, ...props }: Props
       ) : (
         <View style={styles.body}>{body}</View>
       )}
-      {!!actions && <Row style={styles.actions}>{actions}</Row>}
+      {!!actions && (
+        <Row wrap style={styles.actions}>
+          {actions}
+        </Row>
+      )}
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { Text as NativeText, type TextProps, StyleSheet } from 'react-native';
 import { useLanguage } from '@/config/i18n';
 import { makeStyles } from '@/theme/makeStyles';
 import { byTone, type Ink } from '@/theme/themes';
-import { type TextVariant, typeScale } from '@/theme/tokens';
+import { largestScale, type TextVariant, typeScale } from '@/theme/tokens';
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -20,7 +20,7 @@ export function Text({ variant = 'body', color = 'text', center, style, ...props
   const joined = bengali || (typeof props.children === 'string' && JOINED_SCRIPT.test(props.children));
   return (
     <NativeText
-      maxFontSizeMultiplier={typeScale[variant].fontSize > 20 ? 1.3 : 2}
+      maxFontSizeMultiplier={largestScale(typeScale[variant].fontSize)}
       {...props}
       style={[latin[variant], inks[color], center && styles.center, style, joined && roomy[variant]]}
     />

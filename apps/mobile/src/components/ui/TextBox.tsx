@@ -1,7 +1,7 @@
 import { type ComponentType, createContext, type ReactNode, type Ref, use, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { makeStyles } from '@/theme/makeStyles';
-import { typeScale } from '@/theme/tokens';
+import { largestScale, typeScale } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 import { Icon, type IconName } from './Icon';
 
@@ -44,7 +44,7 @@ export function TextBox({
         placeholderTextColor={colors.faint}
         cursorColor={colors.red}
         keyboardAppearance={scheme}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={largestScale(typeScale.large.fontSize)}
         {...props}
         onFocus={(event) => {
           setFocused(true);
