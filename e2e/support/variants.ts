@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
-import { TEXT_GROWTH } from '../../apps/mobile/src/theme/tokens';
 
 const TALLEST = 2000;
+/** As in the app's theme, which is not an ES module here. */
+const TEXT_GROWTH = 13;
 
 /** Waits for fonts, and for layouts that measure themselves. */
 export async function settle(page: Page, frames = 2): Promise<void> {

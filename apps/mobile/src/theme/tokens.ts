@@ -42,7 +42,7 @@ export const typeScale = {
 } as const;
 
 /** The most points that the system's text size adds. Body text doubles, and a heading stays larger than it. */
-export const TEXT_GROWTH = 13;
+const TEXT_GROWTH = 13;
 
 export const largestScale = (fontSize: number): number => 1 + TEXT_GROWTH / fontSize;
 
