@@ -1,68 +1,98 @@
-// Each function here writes a tsquery over the terms of `terms.ts`.
 import { donorGroupsFor, parseBloodGroup } from '@community/domain/blood';
 import type { SharedFilters } from '@community/domain/search';
 import { codeOf } from '#modules/finder';
-import type { Context } from '#platform/context';
 import { typedWords } from '#platform/text-search';
-import { batchField, FIELD } from './terms';
-import { correctionsOf } from './vocabulary';
+import { batchField, FIELD, MAX_STEM_LENGTH } from './terms';
+import { allOf, anyOf, NOBODY, term, type Condition } from './tsquery';
+import type { Spellings } from './vocabulary';
 
-/** No member has this term. */
-const NOBODY = 'x';
 const YEAR = /^(19|20)\d\d$/;
 
-const joined = (parts: string[], operator: string): string =>
-  parts.length > 0 ? `(${parts.join(` ${operator} `)})` : NOBODY;
-const whole = (field: string, word: string): string => `'${field}${word}'`;
-/** A single letter must match whole. */
-const start = (field: string, word: string): string => whole(field, word) + (word.length > 1 ? ':*' : '');
+type Known = Map<string, Spellings>;
+/** One way for a typed word to match in a field. */
+type Matcher = (field: string, word: string) => Condition;
 
-export const coded = (kind: string, value: string): string => `'${codeOf(kind, value)}'`;
-
-function inOneEntry(field: string, typed: string): string {
-  return joined(
-    typedWords(typed).map((word) => start(field, word)),
-    '<0>',
-  );
+/** The ways to match a text, best first. Those that forgive a slip are always tried last. */
+export interface Ways {
+  asTyped: Condition[];
+  withSlips: Condition[];
 }
 
-/** One condition for each filter in use, apart from the text and the city. */
-export function filterConditions(filters: SharedFilters): string[] {
+export const coded = (kind: string, value: string): Condition => term('', codeOf(kind, value));
+
+/** The words whose spellings a search needs. */
+export function wordsIn({ q, profession, workplace, institute }: SharedFilters): string[] {
+  return [...new Set([q, profession, workplace, institute].flatMap((typed) => typedWords(typed ?? '')))];
+}
+
+function matchersFor(known: Known): Record<'whole' | 'start' | 'slip', Matcher> {
+  const oneOf = (field: string, words: string[] = []): Condition =>
+    anyOf(words.map((word) => term(field, word)));
+  return {
+    whole: (field, word) =>
+      known.get(word)?.completions?.includes(word) === false ? NOBODY : term(field, word),
+    // For `:*` the index reads every match of the word, where it skips through a list of whole ones.
+    start(field, word) {
+      const completions = known.get(word)?.completions;
+      return completions ? oneOf(field, completions) : `${term(field, word)}:*`;
+    },
+    slip: (field, word) => oneOf(field, known.get(word)?.corrections),
+  };
+}
+
+/** One condition for each filter in use, apart from the text and the place. */
+export function filterConditions(filters: SharedFilters, known: Known): Condition[] {
   const { profession, institute, batchYear, workplace, bloodGroup, forPatient, city, country } = filters;
-  const givers = forPatient && donorGroupsFor(forPatient).map((group) => coded('blood', group));
+  const { start, whole } = matchersFor(known);
+  const inOneEntry = (field: string, typed: string): Condition =>
+    allOf(
+      typedWords(typed).map((word) => (word.length > 1 ? start : whole)(field, word)),
+      '<0>',
+    );
   return [
     profession && inOneEntry(FIELD.profession, profession),
     workplace && inOneEntry(FIELD.workplace, workplace),
     institute
       ? inOneEntry(batchYear ? batchField(batchYear) : FIELD.institute, institute)
-      : batchYear && whole(batchField(batchYear), ''),
-    bloodGroup && coded('blood', bloodGroup),
-    givers && joined(givers, '|'),
+      : batchYear && term(batchField(batchYear), ''),
+    bloodGroup && term(FIELD.blood, bloodGroup),
+    forPatient && anyOf(donorGroupsFor(forPatient).map((group) => term(FIELD.blood, group))),
     !city && country && coded('country', country),
   ].filter((condition) => typeof condition === 'string');
 }
 
-/**
- * The ways to match a text, best first, each including those before it: whole words of the name,
- * whole words anywhere, starts of words, and words one slip away.
- */
-export async function textConditions(ctx: Context, typed: string): Promise<string[]> {
+export function textConditions(typed: string, known: Known): Ways {
   const group = parseBloodGroup(typed);
-  if (group) return [coded('blood', group)];
+  if (group) return { asTyped: [term(FIELD.blood, group)], withSlips: [] };
+  const { whole, start, slip } = matchersFor(known);
   const words = typedWords(typed);
   const year = words.find((word) => YEAR.test(word));
   // With a year in the text, an institute counts only if she left it in that year.
   const school = year ? batchField(year) : FIELD.institute;
-  const anywhere = (word: string, match: typeof whole): string =>
-    `(${match(FIELD.any, word)} | ${word === year ? whole(school, '') : match(school, word)})`;
-  const corrections = await Promise.all(words.map((word) => correctionsOf(ctx, word)));
-  const forgiving = (word: string, at: number): string =>
-    joined([anywhere(word, start), ...(corrections[at] ?? []).map((other) => anywhere(other, whole))], '|');
-  const ways = [
-    words.map((word) => whole(FIELD.name, word)),
-    words.map((word) => anywhere(word, whole)),
-    words.map((word) => anywhere(word, start)),
-    ...(corrections.flat().length > 0 ? [words.map(forgiving)] : []),
-  ];
-  return ways.map((parts) => joined(parts, '&'));
+  const isStem = (word: string): boolean => [...word].length <= MAX_STEM_LENGTH;
+  const anywhere = (match: Matcher, word: string): Condition =>
+    anyOf([match(FIELD.any, word), word === year ? term(school, '') : match(school, word)]);
+
+  const inName = (word: string): Condition => whole(FIELD.name, word);
+  const startsName = (word: string): Condition =>
+    isStem(word) ? term(FIELD.nameStem, word) : start(FIELD.name, word);
+  const startsAny = (word: string): Condition =>
+    isStem(word) ? anyOf([startsName(word), anywhere(whole, word)]) : anywhere(start, word);
+  const each = (match: (word: string) => Condition): Condition => allOf(words.map(match));
+  const wholeName = (name: Condition): Condition => allOf([name, term(FIELD.nameLength, `${words.length}`)]);
+  const slipInName = anyOf(
+    words.map((slipped) => each((word) => (word === slipped ? slip(FIELD.name, word) : inName(word)))),
+  );
+  const forgiving = each((word) => anyOf([startsAny(word), anywhere(slip, word)]));
+  return {
+    asTyped: [
+      wholeName(each(inName)),
+      each(inName),
+      each((word) => anywhere(whole, word)),
+      wholeName(each(startsName)),
+      each(startsName),
+      each(startsAny),
+    ],
+    withSlips: [wholeName(slipInName), forgiving],
+  };
 }

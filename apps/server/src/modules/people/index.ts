@@ -1,5 +1,5 @@
 import type { Feature } from '#platform/feature';
-import { forgetPerson, listPeople } from './directory';
+import { forgetPerson, listPeople, relistBloodGroup } from './directory';
 import { routes } from './routes';
 import { peopleSearch } from './search';
 import { migrations } from './tables';
@@ -11,6 +11,6 @@ export const peopleFeature: Feature = {
   routes,
   search: [peopleSearch],
   onMemberChanged: (tx, memberId) => listPeople(tx, [memberId]),
-  onDonorChanged: (tx, memberId) => listPeople(tx, [memberId]),
+  onDonorChanged: relistBloodGroup,
   onMemberPurged: forgetPerson,
 };

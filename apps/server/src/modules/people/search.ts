@@ -7,7 +7,8 @@ import type { Context } from '#platform/context';
 import type { SearchSource } from '#platform/feature';
 import type { Keyed, Window } from '#platform/paging';
 import type { Viewer } from '#platform/viewer';
-import { bandsOf, readBand } from './bands';
+import { bandsOf } from './bands';
+import { readBand } from './matches';
 
 const personKey = z.tuple([z.int().min(0).max(9), z.literal(0).or(z.number().min(1e-300).max(2)), recordId]);
 type PersonKey = z.output<typeof personKey>;

@@ -1,5 +1,5 @@
 /** In a shorter word, one slip makes too many other words. */
-const MIN_TYPED_LENGTH = 4;
+const MIN_TYPED_LENGTH = 3;
 
 export const mayHaveTypo = (word: string): boolean =>
   [...word].length >= MIN_TYPED_LENGTH && !/\d/.test(word);
