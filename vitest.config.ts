@@ -1,4 +1,5 @@
 import { defineConfig } from 'vitest/config';
+import { QUICK_WASM } from './apps/server/testing/quick-wasm';
 
 const OUTSIDE = '**/*.outside.test.ts';
 
@@ -6,6 +7,8 @@ export default defineConfig({
   test: {
     testTimeout: 60_000,
     hookTimeout: 120_000,
+    execArgv: QUICK_WASM,
+    isolate: false,
     projects: [
       {
         extends: true,
@@ -13,7 +16,6 @@ export default defineConfig({
           name: 'domain',
           include: ['packages/*/src/**/*.test.ts'],
           exclude: [OUTSIDE],
-          isolate: false,
           setupFiles: ['packages/domain/testing/seed.ts'],
         },
       },

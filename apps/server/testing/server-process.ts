@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
+import { QUICK_WASM } from './quick-wasm';
 
 export interface ServerProcess {
   url: string;
@@ -26,7 +27,8 @@ function launch(
   exited: Promise<number | null>;
   printed(pattern: RegExp): Promise<string>;
 } {
-  const child = spawn(process.execPath, [program, ...args], {
+  const flags = QUICK_WASM.filter((flag) => process.execArgv.includes(flag));
+  const child = spawn(process.execPath, [...flags, program, ...args], {
     env: { PORT: '0', ...env },
     stdio: ['ignore', 'pipe', 'pipe'],
   });
