@@ -3,9 +3,9 @@ import { sql, type RawBuilder } from 'kysely';
 
 /** The haversine distance of a row with `lat` and `lng` columns; null if it has no point. */
 export function kmFrom({ lat, lng }: GeoPoint): RawBuilder<number | null> {
+  // Adding two turns rounds away a difference so tiny that its square would underflow, which is an error in SQL.
   return sql`(case when lat is not null then ${2 * EARTH_RADIUS_KM}::float8 * asin(least(1, sqrt(
-    sind(round((lat - ${lat})::numeric, 9) / 2) ^ 2
-    + cosd(lat) * cosd(${lat}) * sind(round((lng - ${lng})::numeric, 9) / 2) ^ 2))) end)`;
+    sind((lat - ${lat} + 720) / 2) ^ 2 + cosd(lat) * cosd(${lat}) * sind((lng - ${lng} + 720) / 2) ^ 2))) end)`;
 }
 
 /** Whether such a row lies in a circle. The band of latitudes lets an index on `lat` serve. */

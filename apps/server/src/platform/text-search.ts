@@ -9,13 +9,17 @@ export function searchWords(...texts: (string | null | undefined)[]): RawBuilder
   return sql`array_to_tsvector(${wordsOf(texts.join(' '))}::text[])`;
 }
 
-/** Whether such a column has a word starting with each word typed. A single letter must match whole. */
-export function matchesWords(column: string, typed: string): RawBuilder<boolean> {
+/** The `tsquery` for words that start with each word typed. A single letter must match whole; no word, nothing. */
+export function prefixQuery(typed: string): RawBuilder<string | null> {
   const words = wordsOf(typed).slice(0, MAX_QUERY_WORDS);
-  if (words.length === 0) return sql`false`;
   // A word holds only letters, digits, + and #, so quoting it needs no escapes.
   const query = words.map((word) => `'${word}'${word.length > 1 ? ':*' : ''}`).join(' & ');
-  return sql`${sql.ref(column)} @@ ${query}::tsquery`;
+  return sql`${query || null}::tsquery`;
+}
+
+/** Whether such a column has the words typed. For a long list in a fixed order, see `matchesInTimeOrder`. */
+export function matchesWords(column: string, typed: string): RawBuilder<boolean> {
+  return sql`${sql.ref(column)} @@ ${prefixQuery(typed)}`;
 }
 
 /** "BUET" for "Bangladesh University of Engineering and Technology". */

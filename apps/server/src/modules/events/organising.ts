@@ -3,6 +3,7 @@ import { DAY_MS } from '@community/domain/core';
 import { scheduleProblems, type EventChanges, type EventInput } from '@community/domain/events';
 import type { FastifyRequest } from 'fastify';
 import type { RawBuilder } from 'kysely';
+import { onSphere } from '#modules/finder';
 import { attachPhotos } from '#modules/media';
 import { lockMember } from '#modules/members';
 import { cityKeyOf } from '#modules/places';
@@ -23,9 +24,10 @@ const WHEN_AND_WHERE = ['startAt', 'endAt', 'venue', 'cityKey', 'geo'] as const;
 
 type Fields = Pick<EventRow, keyof EventInput>;
 
-function derivedFrom(event: Fields): { cityKey: string; words: RawBuilder<string> } {
+function derivedFrom(event: Fields): { cityKey: string; place: string | null; words: RawBuilder<string> } {
   return {
     cityKey: cityKeyOf(event.country, event.city),
+    place: event.geo && onSphere(event.geo),
     words: searchWords(event.title, event.kind, event.venue, event.city, event.details),
   };
 }

@@ -1,6 +1,6 @@
 import type { GeoPoint } from '@community/domain/core';
 import type { EventKind, EventStatus } from '@community/domain/events';
-import type { Generated, GeneratedAlways, Selectable } from 'kysely';
+import type { Generated, Selectable } from 'kysely';
 import { sqlMigration } from '#platform/sql-migration';
 
 interface EventsTable {
@@ -17,8 +17,8 @@ interface EventsTable {
   city: string;
   cityKey: string;
   geo: GeoPoint | null;
-  lat: GeneratedAlways<number | null>;
-  lng: GeneratedAlways<number | null>;
+  /** The point on the unit sphere. */
+  place: string | null;
   details: string;
   contactInfo: string;
   coverUrl: string | null;
@@ -38,6 +38,7 @@ declare module '#platform/database/tables' {
 
 export const migrations = {
   '0030-events': sqlMigration(`
+    create extension if not exists cube;
     create table events (
       id uuid primary key,
       owner_id uuid not null references members on delete cascade,
@@ -51,8 +52,7 @@ export const migrations = {
       city text not null,
       city_key text not null,
       geo jsonb,
-      lat float8 generated always as ((geo -> 'lat')::float8) stored,
-      lng float8 generated always as ((geo -> 'lng')::float8) stored,
+      place cube,
       details text not null,
       contact_info text not null,
       cover_url text,
@@ -64,9 +64,11 @@ export const migrations = {
     create index on events (owner_id);
     create index on events (start_at, id) where status = 'scheduled';
     create index on events (city_key, start_at, id) where status = 'scheduled';
-    create index on events (lat) where status = 'scheduled';
+    create index on events (city_key, start_at, id) where status = 'scheduled' and place is null;
+    create index on events (country, start_at, id) where status = 'scheduled';
+    create index on events using gist (place) where status = 'scheduled';
     create index on events (end_at) where status = 'scheduled';
-    create index on events using gin (words) where status = 'scheduled';
+    create index on events using gin (words) with (gin_pending_list_limit = 256) where status = 'scheduled';
     create table rsvps (
       event_id uuid not null references events on delete cascade,
       user_id uuid not null references members on delete cascade,

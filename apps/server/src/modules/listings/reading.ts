@@ -7,16 +7,16 @@ import {
   type ListingSummary,
 } from '@community/domain/listings';
 import { circleOf, sharedFilters } from '@community/domain/search';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql } from 'kysely';
 import { z } from 'zod';
 import { summaryOf, visibleTo } from '#modules/members';
 import { cityKeyOf } from '#modules/places';
 import type { Context } from '#platform/context';
-import type { Tables } from '#platform/database/tables';
 import { found } from '#platform/errors';
 import type { SearchSource } from '#platform/feature';
-import { inTimeOrder, pageInTimeOrder, timeKey, type TimeKey, type TimeOrder } from '#platform/paging';
-import { matchesWords } from '#platform/text-search';
+import { matchesInTimeOrder } from '#platform/first-matches';
+import { inTimeOrder, readPage, timeKey, type Keyed, type TimeKey, type TimeOrder, type Window } from '#platform/paging';
+import { prefixQuery } from '#platform/text-search';
 import type { Viewer } from '#platform/viewer';
 
 const SUMMARY = listingSummary.keyof().options;
@@ -35,21 +35,20 @@ export async function readListing(ctx: Context, viewerId: string, id: string): P
   );
 }
 
-function selectListings(
+function findListings(
   ctx: Context,
   viewer: Viewer,
   { view, category, city, country, q }: ListingFilters & { q?: string | null },
-): SelectQueryBuilder<Tables, 'listings', ListingSummary> {
+  window: Window<TimeKey>,
+): Promise<Keyed<ListingSummary, TimeKey>[]> {
   let query = ctx.db.selectFrom('listings').select(SUMMARY);
   if (category) query = query.where('category', '=', category);
   if (city) query = query.where('cityKey', '=', cityKeyOf(country ?? viewer.country, city));
   else if (country) query = query.where('country', '=', country);
-  if (q) query = query.where(matchesWords('listings.words', q));
-  if (view === 'mine') return query.where('ownerId', '=', viewer.id);
-  return query
-    .where('status', '=', sql.lit('active' as const))
-    .where('hidden', '=', false)
-    .where(visibleTo(viewer.id, 'listings.ownerId'));
+  if (view === 'mine') return inTimeOrder(query.where('ownerId', '=', viewer.id), NEWEST_FIRST, window);
+  const forSale = query.where(sql<boolean>`status = 'active' and not hidden`);
+  const shown = visibleTo(viewer.id, 'listings.ownerId');
+  return matchesInTimeOrder(forSale, NEWEST_FIRST, { words: q ? prefixQuery(q) : undefined, shown }, window);
 }
 
 export function listListings(
@@ -57,7 +56,7 @@ export function listListings(
   viewer: Viewer,
   filters: ListingFilters,
 ): Promise<Page<ListingSummary>> {
-  return pageInTimeOrder(selectListings(ctx, viewer, filters), NEWEST_FIRST, filters);
+  return readPage(filters, timeKey, (window) => findListings(ctx, viewer, filters, window));
 }
 
 const filters = sharedFilters.extend({ productCategory: optional(z.enum(PRODUCT_CATEGORIES)) });
@@ -71,8 +70,8 @@ export const productSearch: SearchSource<z.output<typeof filters>, TimeKey, z.ou
   async find(ctx, viewer, asked, window) {
     // Listings have no point, so "near me" means the member's city.
     const { city, country } = circleOf(asked) && !asked.city ? viewer : asked;
-    const query = selectListings(ctx, viewer, { city, country, q: asked.q, category: asked.productCategory });
-    const rows = await inTimeOrder(query, NEWEST_FIRST, window);
+    const wanted = { city, country, q: asked.q, category: asked.productCategory };
+    const rows = await findListings(ctx, viewer, wanted, window);
     return rows.map(({ item: listing, key }) => ({ key, item: { ...listing, type: 'products' } }));
   },
 };
