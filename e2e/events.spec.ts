@@ -1,5 +1,7 @@
+import { measure, plainImage } from '../apps/server/testing/photos';
 import { dayAhead, postEvent } from './support/events';
 import { expect, ok, test } from './support/fixtures';
+import { pickFiles } from './support/listing-form';
 
 test('Acceptance check 8: Event validation', async ({ server, openAs }) => {
   const organiser = await server.member();
@@ -13,6 +15,10 @@ test('Acceptance check 8: Event validation', async ({ server, openAs }) => {
     'End: time': '17:00',
   };
   for (const [label, value] of Object.entries(times)) await page.getByLabel(label).fill(value);
+  const sideways = await plainImage(1800, 1200).withMetadata({ orientation: 6 }).jpeg().toBuffer();
+  await pickFiles(page, { name: 'cover.jpg', mimeType: 'image/jpeg', buffer: sideways });
+  await expect(page.getByRole('button', { name: 'Change photo' })).toBeVisible({ timeout: 20_000 });
+  await expect(page.getByLabel('Uploading')).toHaveCount(0, { timeout: 20_000 });
   await page.getByRole('button', { name: 'Create event' }).click();
   await expect(page.getByText('The end must come after the start.').first()).toBeVisible();
   expect((await ok(organiser.get('/events?view=mine'))).items).toEqual([]);
@@ -27,9 +33,10 @@ test('Acceptance check 8: Event validation', async ({ server, openAs }) => {
   await page.getByRole('radio', { name: /Tokyo/ }).click();
   await page.getByRole('button', { name: 'Save changes' }).click();
   await expect(page.getByText('Tokyo time')).toBeVisible();
-  expect((await ok(organiser.get('/events?view=mine'))).items).toMatchObject([
-    { startAt: `${dayAhead(3)}T09:00:00.000Z` },
-  ]);
+  await expect(page.getByRole('img', { name: 'Cover photo' })).toBeVisible();
+  const { items } = await ok(organiser.get('/events?view=mine'));
+  expect(items).toMatchObject([{ startAt: `${dayAhead(3)}T09:00:00.000Z` }]);
+  expect(await measure(server.url + items[0].coverUrl)).toMatchObject({ width: 853, height: 1280 });
 });
 
 test('A guest abroad sees both times, the live count and the cancellation', async ({ server, openAs }) => {
@@ -40,6 +47,11 @@ test('A guest abroad sees both times, the live count and the cancellation', asyn
   const guest = await openAs(await server.member(), `/events/${id}`);
   await expect(guest.getByText('Berlin time')).toBeVisible();
   await expect(guest.getByText('Your time (Dhaka)')).toBeVisible();
+
+  await expect(guest.getByText('adda@example.org')).toBeVisible();
+  const stored = (): Promise<string> => guest.evaluate(() => JSON.stringify(localStorage));
+  await expect.poll(stored).toContain('singara');
+  expect(await stored()).not.toContain('adda@example.org');
 
   await guest.getByRole('button', { name: 'Going', exact: true }).click();
   await expect(host.getByText('1 going')).toBeVisible();

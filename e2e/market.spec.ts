@@ -49,7 +49,17 @@ test('A seller makes a listing free, marks it sold and deletes it', async ({ ser
   const seller = await server.member();
   const { id } = await ok(seller.post('/listings', DESK));
   const page = await openAs(seller, `/listings/${id}`);
+  const stored = (): Promise<string> => page.evaluate(() => JSON.stringify(localStorage));
+  await expect.poll(stored).toContain(DESK.description);
+  expect(await stored()).not.toContain(DESK.contact);
+
+  // The offline copy shows the listing, and the form waits for the contact that the copy lacks.
+  await page.route('**/api/listings/*', (route) => route.abort());
+  await page.reload();
+  await expect(page.getByText(DESK.description)).toBeVisible();
+  await page.unroute('**/api/listings/*');
   await page.getByRole('button', { name: 'Edit listing' }).click();
+  await expect(page.getByRole('textbox', { name: 'Contact' })).toHaveValue(DESK.contact);
   await page.getByRole('textbox', { name: 'Price' }).fill('0');
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByText('Free', { exact: true })).toBeVisible();

@@ -5,11 +5,11 @@ import { pickPhotos } from '../support/listing-form';
 import type { Tour } from '../support/tour';
 
 export const tour: Tour = async ({ server, openAs, look }) => {
-  const seller = await server.member({ displayName: 'Tanvir Ahmed' });
+  const seller = await server.member({ displayName: 'Mohammad Tanvir Ahmed Chowdhury Shuvo' });
   const photoUrls: string[] = [];
   for (const colour of ['sienna', 'olive'])
     photoUrls.push((await ok(upload(seller, await plainImage(800, 600, colour).jpeg().toBuffer()))).url);
-  const lessons = { title: 'Maths lessons', kind: 'service', category: 'services', priceMinor: 0 };
+  const lessons = { title: 'Maths and physics lessons for the school certificate, at your home', kind: 'service', category: 'services', priceMinor: 0 };
   await ok(seller.post('/listings', { ...DESK, ...lessons }));
   await ok(seller.post('/listings', { ...DESK, title: 'Writing desk with two drawers', photoUrls }));
 

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { FileChooser, Page } from '@playwright/test';
 import { plainImage } from '../../apps/server/testing/photos';
 
 const COLOURS = ['teal', 'sienna', 'navy', 'olive', 'purple', 'gray', 'maroon'];
@@ -10,9 +10,13 @@ export async function pickPhotos(page: Page, count: number): Promise<void> {
     mimeType: 'image/jpeg',
     buffer: await plainImage(1600, 1200, colour).jpeg().toBuffer(),
   }));
+  await pickFiles(page, await Promise.all(files));
+}
+
+export async function pickFiles(page: Page, files: Parameters<FileChooser['setFiles']>[0]): Promise<void> {
   const chooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Add photos' }).click();
-  await (await chooser).setFiles(await Promise.all(files));
+  await page.getByRole('button', { name: /^Add photo/ }).click();
+  await (await chooser).setFiles(files);
 }
 
 export async function describeUsedProduct(page: Page): Promise<void> {

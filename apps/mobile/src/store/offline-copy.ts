@@ -8,9 +8,14 @@ declare module '@tanstack/react-query' {
       persist?: boolean;
       /** Stores its phone and email too: for the member's own, and a request that she posted or answered. */
       keepsContact?: boolean;
+      /** A further field to leave out: a post's contact, which is free text and often a phone. */
+      leavesOut?: string;
     };
   }
 }
+
+/** A record that may have come from the device's storage, without the field named in `leavesOut`. */
+export type Kept<Whole, Field extends keyof Whole> = Omit<Whole, Field> & Partial<Pick<Whole, Field>>;
 
 type StoredQuery = DehydratedState['queries'][number];
 
@@ -24,12 +29,12 @@ const isPaged = (data: unknown): data is InfiniteData<unknown> =>
 const firstPage = (data: unknown): unknown =>
   isPaged(data) ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) } : data;
 
-const withoutContact = (data: unknown): unknown =>
-  JSON.parse(JSON.stringify(data, (name, value) => (CONTACT_FIELD.test(name) ? undefined : value)));
+const withoutContact = (data: unknown, field?: string): unknown =>
+  JSON.parse(JSON.stringify(data, (name, value) => (name === field || CONTACT_FIELD.test(name) ? undefined : value)));
 
 function trim(query: StoredQuery): StoredQuery {
   const page = firstPage(query.state.data);
-  const data = query.meta?.keepsContact ? page : withoutContact(page);
+  const data = query.meta?.keepsContact ? page : withoutContact(page, query.meta?.leavesOut);
   // Marked stale, so that a screen shows the copy and asks the server at once.
   const state = { ...query.state, data, status: 'success', error: null, isInvalidated: true } as const;
   return { ...query, state: { ...state, fetchFailureCount: 0, fetchFailureReason: null } };

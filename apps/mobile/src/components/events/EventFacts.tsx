@@ -1,10 +1,11 @@
 import type { GeoPoint } from '@community/domain/core';
-import type { EventDetail } from '@community/domain/events';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ContactSheet } from '@/components/posts/ContactSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { LinkRow, RowGroup, ValueRow } from '@/components/ui/Rows';
+import type { KeptEvent } from '@/hooks/events/useLiveEvent';
 import { copyText } from '@/platform/clipboard';
 import { clocksDiffer, deviceZone, spanText, zoneCity } from './wording';
 
@@ -12,9 +13,9 @@ import { clocksDiffer, deviceZone, spanText, zoneCity } from './wording';
 const pointText = ({ lat, lng }: GeoPoint): string => `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 
 /** When, where and who. The time is the venue's, and the viewer's too if her clock differs. */
-export function EventFacts({ event }: { event: EventDetail }): ReactNode {
+export function EventFacts({ event }: { event: KeptEvent }): ReactNode {
   const { t } = useTranslation('events');
-  const { geo, timeZone, contactInfo, owner } = event;
+  const { geo, timeZone, owner } = event;
   const abroad = clocksDiffer(event);
   return (
     <RowGroup>
@@ -46,19 +47,7 @@ export function EventFacts({ event }: { event: EventDetail }): ReactNode {
           )
         }
       />
-      <ValueRow
-        icon="call-outline"
-        tone="success"
-        label={t('form.contact')}
-        value={contactInfo}
-        trailing={
-          <IconButton
-            icon="copy-outline"
-            label={t('copyContact')}
-            onPress={() => void copyText(contactInfo)}
-          />
-        }
-      />
+      <ContactRow event={event} />
       <LinkRow
         icon="person-outline"
         label={owner.displayName}
@@ -66,5 +55,16 @@ export function EventFacts({ event }: { event: EventDetail }): ReactNode {
         onPress={() => router.push(`/users/${owner.id}`)}
       />
     </RowGroup>
+  );
+}
+
+function ContactRow({ event: { contactInfo, country, owner } }: { event: KeptEvent }): ReactNode {
+  const { t } = useTranslation('events');
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <LinkRow icon="call-outline" tone="success" label={t('contactOrganiser')} detail={contactInfo} onPress={() => setOpen(true)} />
+      <ContactSheet open={open} onClose={() => setOpen(false)} title={owner.displayName} contact={contactInfo} country={country} />
+    </>
   );
 }

@@ -1,4 +1,4 @@
-import type { EventDetail } from '@community/domain/events';
+import type { EventSummary } from '@community/domain/events';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
@@ -7,7 +7,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useAnswer } from '@/hooks/events/useLiveEvent';
 
-export function GoingToggle({ event }: { event: EventDetail }): ReactNode {
+export function GoingToggle({ event }: { event: EventSummary }): ReactNode {
   const { t } = useTranslation('events');
   const { run, running } = useAnswer(event.id);
   if (!event.going)

@@ -1,4 +1,4 @@
-import type { EventDetail } from '@community/domain/events';
+import type { EventSummary } from '@community/domain/events';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +9,7 @@ import { type Ending, useEnding } from '@/hooks/events/useEnding';
 import { goBack } from '@/platform/go-back';
 
 /** A scheduled event can be edited or cancelled. One that is over or cancelled can be deleted. */
-export function OrganiserActions({ event: { id, status } }: { event: EventDetail }): ReactNode {
+export function OrganiserActions({ event: { id, status } }: { event: EventSummary }): ReactNode {
   const { t } = useTranslation('events');
   const [asking, setAsking] = useState<Ending | null>(null);
   const offered = status === 'scheduled' ? 'cancel' : 'erase';

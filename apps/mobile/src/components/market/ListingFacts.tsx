@@ -1,4 +1,3 @@
-import type { ListingDetail } from '@community/domain/listings';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,10 +11,11 @@ import { Section } from '@/components/ui/Section';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { relativeText } from '@/config/format';
+import type { KeptListing } from '@/hooks/market/useListings';
 import { ListingStatus } from './ListingCard';
 import { CATEGORY_ICONS, offerText, priceText } from './wording';
 
-export function ListingFacts({ listing }: { listing: ListingDetail }): ReactNode {
+export function ListingFacts({ listing }: { listing: KeptListing }): ReactNode {
   const { t } = useTranslation('market');
   const { title, category, city, description, photoUrls, owner, hidden, createdAt } = listing;
   return (

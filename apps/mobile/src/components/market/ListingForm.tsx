@@ -31,7 +31,7 @@ export function ListingForm({ listing }: { listing?: ListingDetail }): ReactNode
   return (
     <FormFrame
       form={form}
-      back="/market"
+      back={listing ? `/listings/${listing.id}` : '/market'}
       title={t(listing ? 'form.edit' : 'form.new')}
       submitLabel={listing ? common('save') : t('form.post')}
     >

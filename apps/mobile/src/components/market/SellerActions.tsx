@@ -1,4 +1,4 @@
-import type { ListingDetail } from '@community/domain/listings';
+import type { ListingSummary } from '@community/domain/listings';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -33,7 +33,7 @@ export function EditAndDelete({ id }: { id: string }): ReactNode {
   );
 }
 
-export function SoldButton({ listing: { id, status } }: { listing: ListingDetail }): ReactNode {
+export function SoldButton({ listing: { id, status } }: { listing: ListingSummary }): ReactNode {
   const { t } = useTranslation('market');
   const change = useListingStatus(id);
   const forSale = status === 'active';

@@ -1,13 +1,11 @@
 import { CURRENCY_CODES, currencyName } from '@community/domain/money';
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { SelectField } from '@/components/form/SelectField';
 import type { FieldProps } from '@/hooks/form/useField';
 
 const OPTIONS = CURRENCY_CODES.map((code) => ({ value: code, label: `${code} · ${currencyName(code)}` }));
 
 export function CurrencyField<In extends FieldValues, Out>(props: FieldProps<In, Out>): ReactNode {
-  const { t } = useTranslation();
-  return <SelectField {...props} label={t('currency')} icon="cash-outline" options={OPTIONS} />;
+  return <SelectField {...props} icon="cash-outline" options={OPTIONS} />;
 }

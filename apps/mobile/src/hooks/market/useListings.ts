@@ -5,6 +5,7 @@ import { deleteListing, getListing, listListings, updateListing } from '@/api/li
 import { type ActionState, useAction } from '@/hooks/form/useAction';
 import { type PagedListState, usePagedList } from '@/hooks/list/usePagedList';
 import { goBack } from '@/platform/go-back';
+import type { Kept } from '@/store/offline-copy';
 
 export function useListings(filters: ListingFilters): PagedListState<ListingSummary> {
   return usePagedList({
@@ -13,12 +14,15 @@ export function useListings(filters: ListingFilters): PagedListState<ListingSumm
   });
 }
 
-/** Not kept on the device, since the contact is usually another member's phone. */
-export function useListing(id: string): UseQueryResult<ListingDetail> {
+export type KeptListing = Kept<ListingDetail, 'contact'>;
+
+export const isWholeListing = (listing: KeptListing): listing is ListingDetail => 'contact' in listing;
+
+export function useListing(id: string): UseQueryResult<KeptListing> {
   return useQuery({
     queryKey: ['listings', 'one', id],
     queryFn: () => getListing(id),
-    meta: { persist: false },
+    meta: { leavesOut: 'contact' },
   });
 }
 

@@ -1,6 +1,7 @@
 import { photoIdOf } from '@community/domain/media';
 import { useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ApiError } from '@/api/errors';
 import { uploadPhoto } from '@/api/photos';
 import { refusalOf } from '@/hooks/form/refusal';
 import { pickPhotos, shrinkPhoto } from '@/platform/photos';
@@ -37,6 +38,11 @@ export function usePhotoUploads(
     onChange(latest.current);
   }
 
+  function drop(dropped: string, why: string | null): void {
+    setNotice(why);
+    change((current) => current.filter((photo) => photo !== dropped));
+  }
+
   /** One at a time, so that on a weak signal each photo that arrives is one fewer to retry. */
   async function send(picks: string[]): Promise<void> {
     setSending((current) => [...current, ...picks]);
@@ -47,6 +53,8 @@ export function usePhotoUploads(
       } catch (error) {
         const refusal = refusalOf(error);
         if (refusal) setNotice(refusal.message);
+        // The pick could not be read, as in a browser's draft after a reload, so no retry would send it.
+        if (!(error instanceof ApiError)) drop(pick, t('lost'));
       }
       setSending((current) => current.filter((photo) => photo !== pick));
     }
@@ -77,10 +85,7 @@ export function usePhotoUploads(
     failed,
     notice,
     add: () => void add().catch(() => setNotice(t('unreadable'))),
-    remove(removed) {
-      setNotice(null);
-      change((current) => current.filter((photo) => photo !== removed));
-    },
+    remove: (photo) => drop(photo, null),
     retry() {
       setNotice(null);
       void send(failed);

@@ -88,6 +88,16 @@ describe('an event', () => {
       'No point',
     ]);
   });
+
+  it('comes soonest first among those at one venue, across pages and the 180th meridian', async () => {
+    const { owner, guest } = await pair();
+    const titles = Array.from({ length: 25 }, (_, at) => `Regatta ${at}`);
+    for (const [at, title] of [...titles.entries()].reverse())
+      await ok(send(owner, { title, startAt: inHours(1 + at / 100), geo: at < 23 ? { lat: 0, lng: -179.99 } : null }));
+    const path = '/search?type=events&lat=0&lng=179.99&radiusKm=5&q=regatta';
+    expect(await titlesAt(guest, path)).toEqual(titles);
+    expect((await ok(guest.get(`${path}&page=2`))).items.map(({ title }: Json) => title)).toEqual(titles.slice(20));
+  });
 });
 
 describe('the going count', () => {

@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { MAX_AMOUNT } from '@community/domain/money';
 import { describe, expect, it } from 'vitest';
+import { insertRows } from '#platform/database/bulk';
 import { allItems, ok, type Client, type Json } from '#testing/client';
 import { DESK } from '#testing/listings';
 import { plainImage, upload } from '#testing/photos';
@@ -101,5 +103,24 @@ describe('product search', () => {
     expect(await find('q=cafe&lat=23.8&lng=90.4&radiusKm=5')).toEqual([here.id]);
     await ok(member.patch(`/listings/${away.id}`, { title: 'Stool' }));
     expect([await find('q=cafe'), await find('q=stool')]).toEqual([[here.id], [away.id]]);
+  });
+
+  it('gives every match once and in order, however far down a long list, but none of a blocked seller', async () => {
+    const [seller, blocked, buyer] = [await server.member(), await server.member(), await server.member()];
+    await ok(buyer.put(`/me/blocks/${blocked.id}`));
+    const rows = Array.from({ length: 3000 }, (_, at) => ({
+      ...{ ...DESK, id: randomUUID(), country: 'IS', cityKey: 'far', photoUrls: [] },
+      ownerId: at % 7 === 0 ? blocked.id : seller.id,
+      words: `stock ${at < 30 ? 'early' : ''} ${at % 120 === 119 ? 'scattered' : ''} ${at > 2950 ? 'late' : ''}`,
+      createdAt: new Date(Date.UTC(2020, 0, 1) - at * 1000).toISOString(),
+    }));
+    await insertRows(server.ctx.db, 'listings', rows);
+    for (const word of ['early', 'scattered', 'late', 'absent']) {
+      const path = `/search?type=products&q=stock+${word}`;
+      const wanted = rows.filter(({ ownerId, words }) => ownerId === seller.id && words.includes(word));
+      expect(await idsAt(buyer, path)).toEqual(wanted.map(({ id }) => id));
+      expect((await ok(buyer.get(`${path}&page=2`))).items).toMatchObject(wanted.slice(20, 40).map(({ id }) => ({ id })));
+    }
+    expect(await idsAt(buyer, '/search?type=products&q=%25')).toEqual([]);
   });
 });

@@ -1,20 +1,17 @@
-import { Redirect } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { EventForm } from '@/components/events/EventForm';
-import { WithEvent } from '@/components/events/WithEvent';
-import { useMe } from '@/hooks/session/useMe';
+import { EditPost } from '@/components/posts/EditPost';
+import { isWholeEvent, useLiveEvent } from '@/hooks/events/useLiveEvent';
 
 export default function EditEventScreen(): ReactNode {
-  const me = useMe();
+  const { t } = useTranslation('events');
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const back = `/events/${id}` as const;
   return (
-    <WithEvent>
-      {(event) =>
-        event.ownerId === me.id && event.status === 'scheduled' ? (
-          <EventForm event={event} />
-        ) : (
-          <Redirect href={`/events/${event.id}`} />
-        )
-      }
-    </WithEvent>
+    <EditPost query={useLiveEvent(id)} isWhole={isWholeEvent} title={t('edit')} back={back}>
+      {(event) => (event.status === 'scheduled' ? <EventForm event={event} /> : <Redirect href={back} />)}
+    </EditPost>
   );
 }

@@ -1,12 +1,12 @@
-import type { EventDetail } from '@community/domain/events';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EventFacts } from '@/components/events/EventFacts';
 import { GoingToggle } from '@/components/events/GoingToggle';
 import { OrganiserActions } from '@/components/events/OrganiserActions';
-import { WithEvent } from '@/components/events/WithEvent';
 import { KIND_ICONS } from '@/components/events/wording';
 import { Photo } from '@/components/photos/Photo';
+import { WithPost } from '@/components/posts/WithPost';
 import { ReportAction } from '@/components/trust/ReportAction';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Layout';
@@ -18,14 +18,22 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { dateTimeText } from '@/config/format';
 import { serverUrl } from '@/config/server';
+import { type KeptEvent, useLiveEvent } from '@/hooks/events/useLiveEvent';
 import { useMe } from '@/hooks/session/useMe';
 import { share } from '@/platform/share';
 
 export default function EventScreen(): ReactNode {
-  return <WithEvent>{(event) => <Details event={event} />}</WithEvent>;
+  const { t } = useTranslation('events');
+  const query = useLiveEvent(useLocalSearchParams<{ id: string }>().id);
+  const retry = query.error ? () => void query.refetch() : undefined;
+  return (
+    <WithPost query={query} title={t('one')} back="/events">
+      {(event) => <Details event={event} onRetry={retry} />}
+    </WithPost>
+  );
 }
 
-function Details({ event }: { event: EventDetail }): ReactNode {
+function Details({ event, onRetry }: { event: KeptEvent; onRetry?: () => void }): ReactNode {
   const { t } = useTranslation('events');
   const mine = useMe().id === event.ownerId;
   const message = `${event.title}\n${dateTimeText(event.startAt, event.timeZone)}\n${event.venue}, ${event.city}`;
@@ -46,7 +54,7 @@ function Details({ event }: { event: EventDetail }): ReactNode {
       actions={actions}
       footer={event.status === 'scheduled' ? <GoingToggle event={event} /> : undefined}
     >
-      <OfflineBanner />
+      <OfflineBanner onRetry={onRetry} />
       {event.hidden && <Note tone="warning">{t('notice.hidden')}</Note>}
       {event.status !== 'scheduled' && (
         <Note tone={event.status === 'past' ? 'neutral' : 'red'}>{t(`notice.${event.status}`)}</Note>
