@@ -1,6 +1,7 @@
 import { availableParallelism } from 'node:os';
 import { Argument, program } from 'commander';
 import { ensurePostgres, findPostgres, startPostgres } from '../apps/server/testing/postgres';
+import { HERMES, NO_HERMES } from './hermes/program';
 import { ensureChromium } from './lib/chromium';
 import { runQuietly, type Command } from './lib/commands';
 import { runSteps, selectSteps, type Step } from './lib/steps';
@@ -68,6 +69,7 @@ const STEPS: Step[] = [
   step('types', ['server-build'], { run: ['typescript'] }),
   step('lint', [], { run: ['eslint', '.', '--max-warnings=0', '--cache', '--cache-location=.cache/eslint'] }),
   step('domain', [], vitest('domain')),
+  step('hermes', [], { run: ['tsx', 'scripts/hermes/check.ts'] }),
   step('format', [], { run: ['prettier', '--check', '--cache', '.'] }),
   step('unused', ['tiles', 'server-build'], { run: ['knip'] }),
   step('outside', ['server-build'], vitest('outside')),
@@ -78,6 +80,10 @@ function defaultSteps(): string[] {
   const left = findPostgres() ? ['outside'] : ['outside', 'server-on-postgres', 'several-servers'];
   if (!findPostgres())
     console.log('PostgreSQL is not installed, so the server is tested on the embedded database only.');
+  if (!HERMES) {
+    console.log(NO_HERMES);
+    left.push('hermes');
+  }
   return STEPS.map(({ name }) => name).filter((name) => !left.includes(name));
 }
 
