@@ -1,5 +1,9 @@
 import type { Locator, Page } from '@playwright/test';
+import { DESK } from '../apps/server/testing/listings';
+import { plainImage } from '../apps/server/testing/photos';
+import { postEvent } from './support/events';
 import { expect, ok, test, unique } from './support/fixtures';
+import { jobDraft } from './support/job-draft';
 
 const button = (within: Page | Locator, name: string | RegExp): Locator =>
   within.getByRole('button', { name });
@@ -58,7 +62,7 @@ test('Acceptance check 11: No location permission', async ({ server, openAs }) =
 test('A search near me shows distances, with an ad after ten cards', async ({ server, openAs }) => {
   const geo = { lat: -40, lng: -20 };
   for (let n = 0; n < 11; n += 1) await server.member({ displayName: `Islander ${n}`, geo });
-  const page = await openAs(await server.member(), '/?type=people', {
+  const page = await openAs(await server.member(), '/?type=people&city=Elsewhere', {
     permissions: ['geolocation'],
     geolocation: { latitude: -40.04, longitude: -20 },
     viewport: { width: 390, height: 1400 },
@@ -68,11 +72,44 @@ test('A search near me shows distances, with an ad after ten cards', async ({ se
   await button(sheet, 'Show results').click();
   await expect(button(page, /Islander.*about 4 km/)).toHaveCount(11);
   await expect(page.getByText('Advertisement')).toHaveCount(1);
+  await expect(button(page, /^Remove/)).toHaveText([/Within 5 km/]);
+});
+
+test('One word finds jobs, products and events, and the chips show what applies', async ({
+  server,
+  openAs,
+}) => {
+  const word = unique('Kettle');
+  const owner = await server.member();
+  await ok(owner.post('/jobs', jobDraft({ title: `${word} tester`, type: 'contract', remote: true })));
+  await ok(owner.post('/listings', { ...DESK, title: `${word} stand` }));
+  await postEvent(owner, { title: `${word} adda` });
+  const page = await openAs(await server.member(), `/?q=${word}`);
+  const cards = button(page, word);
+  await expect(cards).toHaveCount(3);
+
+  const sheet = await openFilters(page);
+  await sheet.getByRole('radio', { name: 'Contract' }).click();
+  await sheet.getByRole('textbox', { name: 'Batch year' }).fill('2018');
+  await button(sheet, 'Show results').click();
+  await expect(page.getByText('These filters belong to different types')).toBeVisible();
+  await page.getByRole('radio', { name: 'Jobs' }).click();
+  await expect(cards).toHaveText([/tester/]);
+  await expect(button(page, /^Remove/)).toHaveText([/Contract/]);
+  await page.getByRole('radio', { name: 'Products' }).click();
+  await expect(cards).toHaveText([/stand/]);
+  await page.getByRole('radio', { name: 'Events' }).click();
+  await button(page, `${word} adda`).click();
+  await expect(page).toHaveURL(/\/events\/./);
 });
 
 test('A member edits her profile, and adds and deletes an entry', async ({ server, openAs }) => {
   const page = await openAs(await server.member(), '/profile');
   await button(page, 'Edit profile').click();
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Add photo').click();
+  const buffer = await plainImage(1600, 1200, 'teal').jpeg().toBuffer();
+  await (await chooser).setFiles({ name: 'me.jpg', mimeType: 'image/jpeg', buffer });
   await page.getByRole('textbox', { name: 'Headline' }).fill('Night-shift nurse');
   await button(page, 'Add work').click();
   const sheet = page.getByRole('dialog', { name: 'Add work' });
@@ -85,4 +122,5 @@ test('A member edits her profile, and adds and deletes an entry', async ({ serve
   await button(page, 'Save').click();
   await expect(page).toHaveURL(/\/profile$/);
   await expect(page.getByText('Night-shift nurse')).toBeVisible();
+  await expect(page.locator('img[src*="/media/"]:visible').first()).not.toHaveJSProperty('naturalWidth', 0);
 });

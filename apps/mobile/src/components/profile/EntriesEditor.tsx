@@ -12,13 +12,19 @@ import { EntryCard } from './EntryCard';
 import { EntrySheet } from './EntrySheet';
 import { entryWords } from './wording';
 
-/** The member's education and work, or with `kind` one of them. Each entry is saved by itself. */
-export function EntriesEditor({ kind }: { kind?: EntryKind }): ReactNode {
-  const kinds: EntryKind[] = kind ? [kind] : ['education', 'work'];
-  return kinds.map((one) => <EntriesOfKind key={one} kind={one} />);
+interface Props {
+  kind: EntryKind;
+  /** A new entry starts with "Show on my profile" off. */
+  hiddenAtFirst?: boolean;
 }
 
-function EntriesOfKind({ kind }: { kind: EntryKind }): ReactNode {
+/** The member's education and work, or with `kind` one of them. Each entry is saved by itself. */
+export function EntriesEditor({ kind, hiddenAtFirst }: Partial<Props>): ReactNode {
+  const kinds: EntryKind[] = kind ? [kind] : ['education', 'work'];
+  return kinds.map((one) => <EntriesOfKind key={one} kind={one} hiddenAtFirst={hiddenAtFirst} />);
+}
+
+function EntriesOfKind({ kind, hiddenAtFirst }: Props): ReactNode {
   const { t } = useTranslation(['profile', 'common']);
   const entries: Entry[] = useMe()[kind];
   const [editing, setEditing] = useState<{ entry: Entry | null } | null>(null);
@@ -50,7 +56,9 @@ function EntriesOfKind({ kind }: { kind: EntryKind }): ReactNode {
         label={t(`${kind}.add`)}
         onPress={() => setEditing({ entry: null })}
       />
-      {editing && <EntrySheet kind={kind} entry={editing.entry} onClose={() => setEditing(null)} />}
+      {editing && (
+        <EntrySheet {...{ kind, hiddenAtFirst }} entry={editing.entry} onClose={() => setEditing(null)} />
+      )}
       {doomed && (
         <ConfirmSheet
           open

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { EntryKind } from '@/api/people';
 import { FormSheet } from '@/components/form/FormSheet';
 import { SelectField } from '@/components/form/SelectField';
 import { SuggestField } from '@/components/form/SuggestField';
@@ -8,18 +7,12 @@ import { SwitchField } from '@/components/form/SwitchField';
 import { TextField } from '@/components/form/TextField';
 import { Column, Row } from '@/components/ui/Layout';
 import { suggestionsFor } from '@/hooks/profile/suggestions';
-import { useEntryForm, type Entry } from '@/hooks/profile/useEntryForm';
+import { useEntryForm, type EntrySubject } from '@/hooks/profile/useEntryForm';
 
-interface Props {
-  kind: EntryKind;
-  /** The one to change; null adds one. */
-  entry: Entry | null;
-  onClose: () => void;
-}
-
-export function EntrySheet({ kind, entry, onClose }: Props): ReactNode {
+export function EntrySheet({ onClose, ...subject }: EntrySubject & { onClose: () => void }): ReactNode {
+  const { kind, entry } = subject;
   const { t } = useTranslation(['profile', 'common']);
-  const form = useEntryForm(kind, entry, onClose);
+  const form = useEntryForm(subject, onClose);
   const title = t(`${kind}.${entry ? 'edit' : 'add'}`);
   return (
     <FormSheet form={form} title={title} submitLabel={t('common:save')} onClose={onClose}>

@@ -21,5 +21,8 @@ function spanText(entry: Entry): string | null {
 export function entryWords(entry: Entry): { title: string; subtitle: string } {
   return 'institute' in entry
     ? { title: entry.institute, subtitle: joinFacts(entry.degree, entry.subject, spanText(entry)) }
-    : { title: entry.role, subtitle: joinFacts(entry.company, spanText(entry)) };
+    : {
+        title: entry.role || entry.company,
+        subtitle: joinFacts(entry.role && entry.company, spanText(entry)),
+      };
 }

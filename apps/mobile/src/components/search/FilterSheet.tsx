@@ -1,6 +1,6 @@
 import { filterApplies } from '@community/domain/search';
 import { Fragment, type ReactNode } from 'react';
-import { FormProvider } from 'react-hook-form';
+import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { SelectField } from '@/components/form/SelectField';
@@ -12,7 +12,7 @@ import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { useFilterForm } from '@/hooks/finder/useFilterForm';
 import { suggestionsFor } from '@/hooks/profile/suggestions';
-import { FILTER_NAMES, sheetFilters, type FilterName } from '@/hooks/search/filters';
+import { FILTER_NAMES, NAMED_PLACE, sheetFilters, type FilterName } from '@/hooks/search/filters';
 import type { Search } from '@/hooks/search/useSearch';
 import { useLocationAccess } from '@/hooks/session/useLocationAccess';
 import { choicesOf } from './choices';
@@ -26,8 +26,11 @@ export function FilterSheet({ type, filters, change, onClose }: Props): ReactNod
     ...Object.fromEntries(typed),
     radiusKm: filters.radiusKm ?? null,
   });
+  const nearMe = useWatch({ control: form.control, name: 'radiusKm' }) != null;
+  const replaced = nearMe ? NAMED_PLACE : [];
+  const shown = FILTER_NAMES.filter((name) => filterApplies(name, type) && !replaced.includes(name));
   const apply = form.handleSubmit((values) => {
-    change(values);
+    change(nearMe ? { ...values, city: null, country: null } : values);
     onClose();
   });
   return (
@@ -38,7 +41,7 @@ export function FilterSheet({ type, filters, change, onClose }: Props): ReactNod
       footer={<Button label={t('apply')} onPress={apply} />}
     >
       <FormProvider {...form}>
-        {FILTER_NAMES.filter((name) => filterApplies(name, type)).map((name) => (
+        {shown.map((name) => (
           <Fragment key={name}>{name === 'radiusKm' ? <NearMe /> : <FilterField name={name} />}</Fragment>
         ))}
       </FormProvider>

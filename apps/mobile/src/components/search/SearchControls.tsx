@@ -4,21 +4,18 @@ import { Chip, ChipRow } from '@/components/ui/Chip';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Layout';
-import { Note } from '@/components/ui/Note';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { TYPE_CHOICES, type FilterName } from '@/hooks/search/filters';
 import type { Search } from '@/hooks/search/useSearch';
-import { useMe } from '@/hooks/session/useMe';
 import { chipLabel } from './choices';
 import { FilterSheet } from './FilterSheet';
+import { ScopeNotes } from './ScopeNotes';
 
 /** The box, the type chips and the filters in use. */
-export function SearchControls({ q, type, filters, change }: Search): ReactNode {
+export function SearchControls({ q, type, filters, origin, change }: Search): ReactNode {
   const { t } = useTranslation(['search', 'common']);
-  const me = useMe();
   const [filtering, setFiltering] = useState(false);
   const inUse = Object.entries(filters) as [FilterName, string | number][];
-  const byCityInstead = filters.radiusKm != null && ['all', 'jobs', 'products'].includes(type);
   return (
     <Column gap="xs">
       <Row gap="xs">
@@ -46,7 +43,7 @@ export function SearchControls({ q, type, filters, change }: Search): ReactNode 
           ))}
         </ChipRow>
       )}
-      {byCityInstead && <Note tone="info">{t('cityInstead', { city: filters.city ?? me.city })}</Note>}
+      <ScopeNotes {...{ type, filters, origin }} />
       {filtering && <FilterSheet {...{ type, filters, change }} onClose={() => setFiltering(false)} />}
     </Column>
   );

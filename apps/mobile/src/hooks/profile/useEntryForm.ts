@@ -18,6 +18,13 @@ import { useSavedForm, type FormHandle } from '@/hooks/form/useSavedForm';
 export type Entry = EducationEntry | WorkEntry;
 type EntryInput = EducationInput | WorkInput;
 
+export interface EntrySubject {
+  kind: EntryKind;
+  /** The one to change; null adds one. */
+  entry: Entry | null;
+  hiddenAtFirst?: boolean;
+}
+
 const invalidate = ['me', 'users', 'seeker', 'seekers'];
 const thisYear = (): number => new Date().getFullYear();
 
@@ -42,14 +49,13 @@ function defaultsOf(kind: EntryKind, entry: FieldValues): FieldValues {
 
 /** Adds an education or work entry, or changes the one given. */
 export function useEntryForm(
-  kind: EntryKind,
-  entry: Entry | null,
+  { kind, entry, hiddenAtFirst }: EntrySubject,
   onSaved: () => void,
 ): FormHandle<FieldValues, EntryInput> {
   return useSavedForm({
     schema: SCHEMAS[kind] as z.ZodType<EntryInput, FieldValues>,
-    defaults: defaultsOf(kind, entry ?? {}),
-    draftKey: `${kind}:${entry?.id ?? 'new'}`,
+    defaults: defaultsOf(kind, entry ?? { onProfile: !hiddenAtFirst }),
+    draftKey: `${kind}:${entry?.id ?? (hiddenAtFirst ? 'newHidden' : 'new')}`,
     save: (values, { changed, idempotencyKey }) =>
       entry ? changeEntry(kind, entry.id, changed) : addEntry(kind, values, idempotencyKey),
     invalidate,

@@ -25,6 +25,7 @@ export const sheetFilters = jobSearchFilters
 export type Filters = z.output<typeof sheetFilters>;
 export type FilterName = keyof Filters;
 export const FILTER_NAMES = sheetFilters.keyof().options;
+export const NAMED_PLACE: string[] = ['city', 'country'] satisfies FilterName[];
 
 export const typeChoice = z.enum(TYPE_CHOICES).catch('all');
 
@@ -35,4 +36,10 @@ export function readSheetFilters(params: Partial<Record<string, string>>, type: 
     sheetFilters.shape[name].safeParse(params[name]).data,
   ]);
   return Object.fromEntries(read.filter(([, value]) => value != null));
+}
+
+/** A search is either near the member, which needs the location permission, or in a named place. */
+export function withOnePlace(filters: Filters, mayLocate: boolean): Filters {
+  const dropped = mayLocate && filters.radiusKm != null ? NAMED_PLACE : ['radiusKm'];
+  return Object.fromEntries(Object.entries(filters).filter(([name]) => !dropped.includes(name)));
 }

@@ -6,7 +6,7 @@ import { toParams } from '@/hooks/finder/search-params';
 import { usePagedList, type PagedListState } from '@/hooks/list/usePagedList';
 import { useLocationAccess } from '@/hooks/session/useLocationAccess';
 import { useMe } from '@/hooks/session/useMe';
-import { readSheetFilters, typeChoice, type Filters, type TypeChoice } from './filters';
+import { readSheetFilters, typeChoice, withOnePlace, type Filters, type TypeChoice } from './filters';
 
 const POSITION_LIFE_MS = 5 * 60_000;
 
@@ -44,12 +44,11 @@ export function useSearch(): Search {
   const { status } = useLocationAccess();
   const q = String(params.q ?? '');
   const type = typeChoice.parse(params.type);
-  const { radiusKm, ...others } = readSheetFilters(params, type);
-  const nearMe = radiusKm != null && status === 'granted';
+  const filters = withOnePlace(readSheetFilters(params, type), status === 'granted');
+  const nearMe = filters.radiusKm != null;
   const origin = useOrigin(nearMe);
-  const filters = nearMe ? { radiusKm, ...others } : others;
-  const around = origin ? { ...origin, radiusKm } : { city: me.city };
-  const query = { type, q: q.trim().slice(0, 200) || undefined, ...(nearMe && around), ...others };
+  const around = origin ?? { city: me.city, radiusKm: undefined };
+  const query = { type, q: q.trim().slice(0, 200) || undefined, ...filters, ...(nearMe && around) };
   const active = type !== 'all' || !!query.q || Object.keys(filters).length > 0;
   const list = usePagedList<SearchResult>({
     key: ['search', 'home', query],

@@ -1,4 +1,4 @@
-import type { Feature } from '#platform/feature';
+import { oncePerSave, type Feature } from '#platform/feature';
 import { forgetPerson, listPeople, relistBloodGroup } from './directory';
 import { routes } from './routes';
 import { peopleSearch } from './search';
@@ -10,7 +10,7 @@ export const peopleFeature: Feature = {
   migrations,
   routes,
   search: [peopleSearch],
-  onMemberChanged: (tx, memberId) => listPeople(tx, [memberId]),
-  onDonorChanged: relistBloodGroup,
+  onMemberChanged: oncePerSave('people', (tx, memberId) => listPeople(tx, [memberId])),
+  onDonorChanged: oncePerSave('peopleByGroup', relistBloodGroup),
   onMemberPurged: forgetPerson,
 };

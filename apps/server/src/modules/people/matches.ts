@@ -9,8 +9,8 @@ import { runPrepared } from '#platform/database/prepared';
 import type { Band } from './bands';
 import { NOBODY } from './tsquery';
 
-const GLANCED = 400;
-const MAX_FETCHED = 3000;
+/** How many members the first way reads, and the second at most. */
+const SIZES = { glanced: 400, fetched: 3000 };
 
 export interface Match {
   id: string;
@@ -34,7 +34,7 @@ const START: Match = { id: '00000000-0000-0000-0000-000000000000', chord: -1 };
 function orderOf({ circle }: Band, after: Match): Order {
   if (!circle) {
     const ahead = sql`member_id > ${after.id}::uuid`;
-    return { chord: sql`0`, by: sql`member_id`, ahead, isRest: sql`(${ahead}) is true` };
+    return { chord: sql`0`, by: sql`member_id`, ahead, isRest: ahead };
   }
   const [middle, reach] = [sql`${onSphere(circle.centre)}::cube`, sql`${chordOf(circle.radiusKm)}::float8`];
   const chord = sql`(place <-> ${middle})`;
@@ -54,7 +54,7 @@ export async function readBand(
   band: Band,
   after: Match | null,
   count: number,
-  most = MAX_FETCHED,
+  sizes = SIZES,
 ): Promise<Match[]> {
   if (band.wanted === NOBODY) return [];
   const { chord, by, ahead, isRest } = orderOf(band, after ?? START);
@@ -65,18 +65,18 @@ export async function readBand(
   const walk = (where: Sql, rows: number): Sql => sql`(
     select member_id, terms, ${chord} as chord from people where ${ahead} and ${where}
     order by ${by} fetch first (${rows}::int) rows with ties) walked`;
-  const first = <Row = Match>(from: Sql, more = sql``): Promise<Row[]> => {
-    const query = sql`select member_id as id, chord ${more} from ${from} order by chord, id limit ${count}`;
-    return runPrepared<Row>(ctx.db, query.compile(ctx.db));
-  };
+  const first = (rows: Sql): Promise<Match[]> =>
+    runPrepared(ctx.db, sql`${rows} order by chord, id limit ${count}`.compile(ctx.db));
 
-  const glanced = await first(sql`${walk(sql`true`, GLANCED)} where ${isMatch}`);
-  if (glanced.length === count) return glanced;
-  const fetched = await first<Match & { total: number }>(
-    sql`(
-      with matched as materialized (select member_id, ${chord} as chord from people where ${isIndexed} and ${isRest})
-      select * from matched limit ${most}) few`,
-    sql`, count(*) over ()::int as total`,
+  const glanced = await first(
+    sql`select member_id as id, chord from ${walk(sql`true`, sizes.glanced)} where ${isMatch}`,
   );
-  return (fetched[0]?.total ?? 0) < most ? fetched : first(walk(isMatch, count));
+  if (glanced.length === count) return glanced;
+  const isLarge = sql`(select count(*) = ${sql.lit(sizes.fetched)} from fetched)`;
+  return first(sql`
+    with matched as materialized (select member_id, place from people where ${isIndexed}),
+      fetched as (select * from matched limit ${sql.lit(sizes.fetched)})
+    select member_id as id, ${chord} as chord from fetched where not ${isLarge} and ${isRest}
+    union all
+    select member_id, chord from ${walk(isMatch, count)} where ${isLarge}`);
 }

@@ -1,8 +1,14 @@
+import { distanceKm } from '@community/domain/core';
+import { RADII_KM, sharedFilters } from '@community/domain/search';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { requestDeletion } from '#modules/deletion';
+import type { Viewer } from '#platform/viewer';
 import { allItems, ok } from '#testing/client';
 import { serverForFile } from '#testing/suite';
+import { bandsOf, type Band } from './bands';
+import { readBand, type Match } from './matches';
+import { regionOf, regionsAround } from './regions';
 import { oneSlipApart, shortenings } from './typos';
 
 const server = await serverForFile();
@@ -45,6 +51,9 @@ describe('searching people', () => {
       'anne-marie': ['Anne-Marie Roy'],
       'D’Costa': ["Leo D'Costa"],
       احمد: ['أحمد علي'],
+      'nila r': ['Nila Rahman'],
+      'Anne-Marie Ray': ['Anne-Marie Roy'],
+      'sen omi': ['Omi Sen', 'Omi Kanti Sen', 'Omit Sen', 'Ami Sen'],
       rahmn: ['Nila Rahman'],
       rhaman: ['Nila Rahman'],
       শ্রাবন্তি: ['শ্রাবন্তী সেন'],
@@ -76,6 +85,11 @@ describe('searching people', () => {
     expect(await names({ bloodGroup: 'AB-' })).toEqual([]);
   });
 
+  it('refuses a filter that the chosen type does not have', async () => {
+    const { status, body } = await viewer.get(pathOf({ type: 'jobs', institute: 'BUET' }));
+    expect([status, Object.keys(body.error.fields)]).toEqual([400, ['institute']]);
+  });
+
   it('lists the nearest first, and then those in the city without a point', async () => {
     const city = 'Pointville';
     for (const [displayName, lat] of Object.entries({ Far: 10.1, Near: 10.02, Outside: 11 }))
@@ -96,6 +110,29 @@ describe('searching people', () => {
     expect(seen.filter((id) => ids.includes(id)).sort()).toEqual(ids.sort());
     expect(await allItems(viewer, pathOf({ type: 'all', q: 'pager' }))).toHaveLength(24);
     expect((await ok(viewer.get(pathOf({ q: 'pager', page: '2' })))).items).toHaveLength(4);
+  });
+
+  it('reads a band the same way whether it counts as small, large or very large', async () => {
+    const [lat, lng] = ['-30', '180'];
+    for (const east of [179.98, 179.98, -179.98, 180, 180, 179.5])
+      await server.member({ displayName: 'Dateliner', geo: { lat: -30, lng: east } });
+    const who = { id: viewer.id } as Viewer;
+    for (const [place, expected] of [
+      [{}, 6],
+      [{ lat, lng }, 5],
+    ] as const) {
+      const [band] = await bandsOf(server.ctx, who, sharedFilters.parse({ q: 'dateliner', ...place }));
+      const read = (after: Match | null, count: number, glanced: number, fetched: number): Promise<Match[]> =>
+        readBand(server.ctx, viewer.id, band as Band, after, count, { glanced, fetched });
+      const all = await read(null, 21, 1, 1000);
+      expect(all).toHaveLength(expected);
+      for (const [glanced, fetched] of [
+        [1, 1000],
+        [1, 2],
+        [1000, 2],
+      ] as const)
+        expect(await read(all[0] ?? null, 2, glanced, fetched)).toEqual(all.slice(1, 3));
+    }
   });
 
   it('forgets a member and her words as soon as she asks for deletion', async () => {
@@ -124,5 +161,26 @@ it('finds any word that is one slip away through its shortenings', () => {
     expect(oneSlipApart(a, b)).toBe(oneSlipApart(b, a));
     if (oneSlipApart(a, b)) expect(shortenings(a).some((one) => shortenings(b).includes(one))).toBe(true);
   });
+  fc.assert(property, { seed: 1, numRuns: 500 });
+});
+
+it('covers every point of a circle with its regions, at the poles and the date line too', () => {
+  const within = (most: number): fc.Arbitrary<number> =>
+    fc.integer({ min: -50 * most, max: 50 * most }).map((cell) => cell / 50);
+  const point = (lat: number, lng: number): fc.Arbitrary<{ lat: number; lng: number }> =>
+    fc.record({ lat: within(lat), lng: within(lng) });
+  const property = fc.property(
+    point(89, 180),
+    point(1, 1),
+    fc.constantFrom(...RADII_KM),
+    (centre, step, radiusKm) => {
+      const other = {
+        lat: centre.lat + (step.lat * radiusKm) / 100,
+        lng: centre.lng + (step.lng * radiusKm) / 100,
+      };
+      fc.pre(distanceKm(centre, other) <= radiusKm);
+      expect(regionsAround({ centre, radiusKm })).toContain(regionOf(other));
+    },
+  );
   fc.assert(property, { seed: 1, numRuns: 500 });
 });

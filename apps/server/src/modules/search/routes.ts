@@ -1,8 +1,14 @@
 import { optional, pageOf, type Page } from '@community/domain/core';
-import { SEARCH_TYPES, sharedFilters, typesWith, withWholePoint } from '@community/domain/search';
+import {
+  SEARCH_TYPES,
+  sharedFilters,
+  strayFilters,
+  typesWith,
+  withWholePoint,
+} from '@community/domain/search';
 import { z } from 'zod';
 import type { Context } from '#platform/context';
-import { found } from '#platform/errors';
+import { found, requireNoProblems } from '#platform/errors';
 import type { SearchSource } from '#platform/feature';
 import type { Api } from '#platform/http/api';
 import { spend } from '#platform/limits';
@@ -38,11 +44,16 @@ export function routes(api: Api, ctx: Context): void {
       const { viewer, query } = request;
       const type = query.type ?? 'all';
       if (type === 'all') {
-        const asked = inAll.filter((source) => typesWith(query).includes(source.type));
+        const covered: string[] = typesWith(query);
+        const asked = inAll.filter((source) => covered.includes(source.type));
         for (const { limit } of asked) if (limit) await spend(ctx, limit, request);
         return readPage(query, mixedKey, (window) => findMixed(ctx, viewer, asked, query, window));
       }
       const source = found(sources.find((one) => one.type === type));
+      if (inAll.includes(source))
+        requireNoProblems(
+          Object.fromEntries(strayFilters(query, type).map((name) => [name, 'search.strayFilter'] as const)),
+        );
       if (source.limit) await spend(ctx, source.limit, request);
       const { key, find, findJson } = source;
       if (!findJson) return readPage(query, key, (window) => find(ctx, viewer, query, window));
