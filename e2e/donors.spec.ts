@@ -1,5 +1,8 @@
 import type { Locator, Page } from '@playwright/test';
+import jsQR from 'jsqr';
+import sharp from 'sharp';
 import { expect, ok, test, unique } from './support/fixtures';
+import { hasFocus, tabTo } from './support/keyboard';
 
 const press = (within: Page | Locator, name: string | RegExp): Promise<void> =>
   within.getByRole('button', { name }).click();
@@ -21,6 +24,40 @@ async function consent(page: Page): Promise<void> {
   await expect(page.getByText('You are a donor')).toBeVisible();
 }
 
+/** On the way, an error is announced, a step takes the focus, and a sheet holds and returns it. */
+async function registerByKeyboard(page: Page): Promise<void> {
+  const button = (name: string | RegExp): Locator => page.getByRole('button', { name });
+  await tabTo(button('Next'));
+  await expect(page.getByRole('alert')).toContainText('blood group');
+  await tabTo(page.getByRole('radio', { name: 'A+', exact: true }), 'Space');
+  await tabTo(button('Next'));
+  await expect(page.locator(':focus')).toContainText('Where can you donate?');
+
+  await tabTo(button(/^Country/));
+  const sheet = page.getByRole('dialog');
+  await tabTo(sheet.getByRole('searchbox'), 'Z');
+  for (const key of ['Shift+Tab', 'Tab']) {
+    for (let stop = 0; stop < 5; stop++) await page.keyboard.press(key);
+    expect(await hasFocus(sheet)).toBe(true);
+  }
+  await page.keyboard.press('Escape');
+  await expect(button(/^Country/)).toBeFocused();
+
+  for (const step of [3, 4, 5]) {
+    await tabTo(button('Next'));
+    await expect(page.getByRole('progressbar', { name: `Step ${step} of 5` })).toBeVisible();
+  }
+  await tabTo(page.getByRole('checkbox'), 'Space');
+  await tabTo(button('Register as a donor'));
+}
+
+/** What a camera would read from the code as it is drawn. */
+async function scan(code: Locator): Promise<string | undefined> {
+  const picture = sharp(await code.screenshot()).ensureAlpha();
+  const { data, info } = await picture.raw().toBuffer({ resolveWithObject: true });
+  return jsQR(new Uint8ClampedArray(data), info.width, info.height)?.data;
+}
+
 test('Acceptance check 2: Donor registration', async ({ server, openAs }) => {
   const page = await openAs(await server.member({ city: unique('Donorton') }), '/blood');
   await press(page, 'Become a donor');
@@ -35,12 +72,16 @@ test('Acceptance check 2: Donor registration', async ({ server, openAs }) => {
   await expect(page.getByText('O− donor')).toBeVisible();
 });
 
-test('An invitation fills in the place, and bad input or a restart loses nothing', async ({
+test('A scanned invitation fills in the place, and bad input or a restart loses nothing', async ({
   server,
   openAs,
 }) => {
   const [member, city] = [await server.member(), unique('Driveton')];
-  const page = await openAs(member, `/donor/register?country=BD&city=${city}&institute=RUET`);
+  const institute = 'রাজশাহী প্রকৌশল ও প্রযুক্তি বিশ্ববিদ্যালয়'.normalize();
+  const page = await openAs(member, '/donor/invite');
+  await page.getByRole('textbox', { name: 'Institute' }).fill(institute);
+  await page.getByRole('textbox', { name: 'City' }).fill(city);
+  await page.goto((await scan(page.getByRole('img', { name: 'QR code' }))) ?? 'unreadable');
   await page.getByRole('radio', { name: 'B+', exact: true }).click();
   await advanceTo(page, 2);
   await expect(page.getByRole('textbox', { name: 'City' })).toHaveValue(city);
@@ -52,7 +93,8 @@ test('An invitation fills in the place, and bad input or a restart loses nothing
   await advanceTo(page, 4);
   await page.getByRole('textbox', { name: 'Phone number' }).fill('123');
   await press(page, 'Next');
-  await expect(page.getByText('not a possible phone number')).toBeVisible();
+  await expect(page.getByRole('alert')).toContainText('not a possible phone number');
+  await expect(page.locator(':focus')).toHaveAccessibleDescription(/not a possible phone number/);
   await page.getByRole('textbox', { name: 'Phone number' }).fill('০১৮১২৩৪৫৬৭৮');
   await advanceTo(page, 5);
   await press(page, 'Register as a donor');
@@ -60,8 +102,7 @@ test('An invitation fills in the place, and bad input or a restart loses nothing
 
   await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain('০১৮১২৩৪৫৬৭৮');
   await page.reload();
-  await expect(page.getByRole('radio', { name: 'B+', exact: true })).toBeChecked();
-  for (const step of [2, 3, 4, 5]) await advanceTo(page, step);
+  await expect(page.getByRole('progressbar', { name: 'Step 5 of 5' })).toBeVisible();
   await consent(page);
   expect(await ok(member.get('/me/donor'))).toMatchObject({
     bloodGroup: 'B+',
@@ -71,11 +112,11 @@ test('An invitation fills in the place, and bad input or a restart loses nothing
   expect(await ok(member.get('/me'))).toMatchObject({
     contactPhone: '+8801812345678',
     phoneVisible: false,
-    education: [{ institute: 'RUET' }],
+    education: [{ institute }],
   });
 });
 
-test('A donor’s year: she registers, donates, rests, returns, pauses, corrects a date and leaves', async ({
+test('A donor’s year: she registers by keyboard, donates, rests, returns, pauses, corrects a date and leaves', async ({
   server,
   openAs,
 }) => {
@@ -88,8 +129,7 @@ test('A donor’s year: she registers, donates, rests, returns, pauses, corrects
   };
 
   let page = await openAs(member, '/donor/register');
-  await fillUpToConsent(page, 'A+');
-  await consent(page);
+  await registerByKeyboard(page);
   await press(page, 'My donor status');
   await press(page, 'I donated today');
   await expect(page.getByText('Back on 1 Apr 2026')).toBeVisible();

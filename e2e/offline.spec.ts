@@ -1,17 +1,42 @@
 import { readdirSync } from 'node:fs';
+import { basename } from 'node:path';
 import type { Page, Request } from '@playwright/test';
+import type { DemoCommunity } from '../apps/server/src/demo/community';
 import { populate } from '../apps/server/src/demo/community/seed';
-import { expect, test } from './support/fixtures';
+import { DESK } from '../apps/server/testing/listings';
+import type { TestServer } from '../apps/server/testing/server';
+import { addNeed } from './support/blood-need';
+import { postEvent } from './support/events';
+import { expect, ok, test } from './support/fixtures';
+import { jobDraft } from './support/job-draft';
 import { withOwnServer } from './support/own-server';
 
 const ROUTES = new URL('../apps/mobile/app/(member)', import.meta.url);
 
-/** Every member screen that needs no record id, so that a new one joins this test by itself. */
+/** Every member screen, so that a new one joins this test by itself. */
 const PATHS = readdirSync(ROUTES, { recursive: true, encoding: 'utf8' })
-  .filter((file) => file.endsWith('.tsx') && !/_layout|\[/.test(file))
+  .filter((file) => file.endsWith('.tsx') && !file.includes('_layout'))
   .map((file) => `/${file}`.replace(/\/\(\w+\)|(\/index)?\.tsx$/g, '') || '/');
 
-const QUIET_MS = 250;
+const QUIET_MS = 200;
+
+/** What fills the gap in a path, by the path's first part. The posts are her own, so that she may edit them. */
+async function recordsOf(server: TestServer, community: DemoCommunity): Promise<Record<string, string>> {
+  const ayesha = server.actAs(community.member('ayesha').id);
+  const nusrat = community.member('nusrat').id;
+  await ok(
+    ayesha.put('/me/seeker', { categories: ['software'], types: ['remote'], experienceYears: 1, skills: [] }),
+  );
+  return {
+    requests: basename(await addNeed(server, ayesha, { city: 'Dhaka' })),
+    jobs: (await ok(ayesha.post('/jobs', jobDraft({ city: 'Dhaka' })))).id,
+    events: (await postEvent(ayesha)).id,
+    listings: (await ok(ayesha.post('/listings', DESK))).id,
+    users: nusrat,
+    seekers: nusrat,
+    seeker: 'about',
+  };
+}
 
 /** Opens a screen and lets its calls finish. Gives the first id of each list that it fetched. */
 async function open(page: Page, path: string): Promise<string[]> {
@@ -37,7 +62,7 @@ async function isForm(page: Page): Promise<boolean> {
   const signs = page
     .locator('[type=password]:visible')
     .or(page.getByRole('progressbar', { name: /^Step 1/ }));
-  return /\/(new|edit)$/.test(page.url()) || (await signs.count()) > 0;
+  return /\/(new|edit)\b/.test(page.url()) || (await signs.count()) > 0;
 }
 
 /** The app's files still load, as they do on a phone. */
@@ -47,7 +72,7 @@ async function cutNetwork(page: Page): Promise<void> {
   await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }));
 }
 
-test('With the network cut, every list shows its cached page and every form says "Connect to post"', async ({
+test('With the network cut, every list and record shows its cached copy and every form is locked with "Connect to post"', async ({
   browser,
 }) => {
   test.slow();
@@ -57,26 +82,29 @@ test('With the network cut, every list shows its cached page and every form says
     await ayesha.put(`/me/blocks/${community.member('lukas').id}`);
     const page = await signIn(ayesha.id);
     const shown = (text: string) => page.getByText(text, { exact: true }).filter({ visible: true });
-    const [lists, forms]: [string[], string[]] = [[], []];
+    const records = await recordsOf(server, community);
+    const [cached, forms]: [string[], string[]] = [[], []];
 
-    for (const path of PATHS) {
+    for (const route of PATHS) {
+      const path = route.replace(/\[\w+\]/, records[route.split('/')[1] ?? ''] ?? 'unknown');
       const firstIds = await open(page, path);
       if (await isForm(page)) {
         forms.push(path);
         await page.context().setOffline(true);
         await expect.soft(shown('Connect to post'), path).toBeVisible();
+        await expect.soft(page.locator('main :read-write:visible'), path).toHaveCount(0);
         await page.context().setOffline(false);
-      } else if (firstIds.length > 0) {
-        lists.push(path);
-        for (const id of firstIds)
+      } else if (firstIds.length > 0 || path !== route) {
+        cached.push(path);
+        for (const id of [...firstIds, ...(path.match(/[\da-f-]{36}/) ?? [])])
           await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage)), path).toContain(id);
       }
     }
     expect(forms).toContain('/settings/password');
-    expect(lists).toContain('/settings/blocked');
+    expect(cached).toContain('/settings/blocked');
 
     await cutNetwork(page);
-    for (const path of lists) {
+    for (const path of cached) {
       await page.goto(path);
       await expect.soft(shown('Offline').first(), path).toBeVisible();
       await expect.soft(shown('Showing what was last loaded.').first(), path).toBeVisible();

@@ -34,6 +34,13 @@ test('Settings saves switches, erases both points, unblocks, downloads and chang
   await page.goBack();
   await page.getByRole('tab', { name: 'বাংলা' }).click();
   await expect(page.getByRole('heading', { name: 'সেটিংস' })).toBeVisible();
+  await page.goto('/donor/history');
+  await page.getByRole('button', { name: 'রক্তদান যোগ করুন' }).click();
+  await page.getByLabel('রক্তদানের তারিখ').fill('2150-01-01');
+  await page.getByRole('button', { name: 'সংরক্ষণ করুন' }).click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await expect(page.getByRole('dialog')).toContainText('২১৫০');
+  await expect(page.locator('body')).not.toContainText(/[a-z\d]/i, { useInnerText: true });
 });
 
 test('A member changes her password, saves recovery codes, and later gets back in with one', async ({

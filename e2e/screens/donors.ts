@@ -31,7 +31,9 @@ export const tour: Tour = async ({ server, openAs, look }) => {
   await press('Register as a donor');
   await show('registered', 'You are a donor');
 
-  const viewer = await server.member({ displayName: 'Rafiq Islam' });
+  const viewer = await server.member({
+    displayName: 'Rafiq Islam Chowdhury Mohammad Abdur Rahman Bhuiyan Talukder',
+  });
   await ok(viewer.post(`/users/${member.id}/contact`));
   await press('My donor status');
   await show('status', 'Available to donate');

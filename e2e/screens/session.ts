@@ -15,7 +15,7 @@ export const tour: Tour = async ({ server, openAs, page, look }) => {
 
   const [member, other] = await Promise.all([
     server.member(),
-    server.member({ displayName: 'Tanvir Hasan' }),
+    server.member({ displayName: 'Mohammad Abdur Rahman Bhuiyan Talukder Tanvir Hasan' }),
   ]);
   const to = { recipients: [member.id], actorId: other.id };
   const details = {
@@ -35,6 +35,11 @@ export const tour: Tour = async ({ server, openAs, page, look }) => {
   const home = await openAs(member);
   await expect(home.getByTestId('alert-banner')).toContainText('O− blood needed');
   await look(home, 'banner');
+  await home.goto('/?type=jobs');
+  await home.getByRole('button', { name: 'Filters' }).click();
+  await home.getByRole('button', { name: /^Job category/ }).click();
+  await expect(home.getByRole('dialog', { name: 'Job category' })).toBeVisible();
+  await look(home, 'stacked-sheets');
   await home.goto('/inbox');
   await expect(home.getByText('Tanvir Hasan can help')).toBeVisible();
   await look(home, 'inbox');

@@ -11,7 +11,7 @@ export const tour: Tour = async ({ server, openAs, page: visitor, look }) => {
   await ok(emma.patch('/me', { displayName: 'Emma Clarke', country: 'GB', city: 'London' }));
   await setModerator(server.ctx, emma.id, true);
   const seller = await server.member({
-    displayName: 'Quick Cash Agency',
+    displayName: 'Quick Cash Agency for Blood, Plasma and Platelets of Dhaka',
     headline: 'Any blood group, best price',
   });
   for (const reason of ['sellingBlood', 'scam', 'spam'])

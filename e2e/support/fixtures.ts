@@ -50,7 +50,9 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
   watch: async ({ server }, use) => {
     const faults: string[] = [];
     await use((context) => {
-      context.on('weberror', (fault) => faults.push(fault.error().stack ?? fault.error().message));
+      context.on('weberror', (fault) =>
+        faults.push(fault.error().stack || `${fault.page()?.url()}: ${fault.error()}`),
+      );
       context.on('request', (request) => {
         const url = request.url();
         if (url.startsWith('http') && !url.startsWith(server.url)) faults.push(`Outside request: ${url}`);

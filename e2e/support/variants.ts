@@ -18,10 +18,11 @@ async function picture(page: Page, width: number, height: number): Promise<Buffe
   await page.setViewportSize({ width, height });
   await settle(page, 3);
   const below = await page.evaluate(() => {
-    const scrollers = [...document.querySelectorAll('html, div')].filter(
+    const front = [...document.querySelectorAll('[role=dialog]')].pop() ?? document;
+    const scrollers = [...front.querySelectorAll('html, div')].filter(
       (box) => box === document.documentElement || getComputedStyle(box).overflowY === 'auto',
     );
-    return Math.max(...scrollers.map((box) => box.scrollHeight - box.clientHeight));
+    return Math.max(0, ...scrollers.map((box) => box.scrollHeight - box.clientHeight));
   });
   await page.setViewportSize({ width, height: Math.min(TALLEST, height + Math.round(below * 1.1)) });
   await settle(page, 6);

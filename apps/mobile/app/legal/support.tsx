@@ -8,10 +8,12 @@ import { LinkRow, RowGroup } from '@/components/ui/Rows';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
+import { useStage } from '@/hooks/session/useStage';
 import { useSite } from '@/hooks/trust/useSite';
 
 export default function SupportScreen(): ReactNode {
   const { t } = useTranslation('trust');
+  const signedOut = useStage() === 'signedOut';
   return (
     <Screen title={t('legal.support')}>
       <Note tone="red">{t('legal.emergency')}</Note>
@@ -26,7 +28,7 @@ export default function SupportScreen(): ReactNode {
           icon="trash-outline"
           tone="red"
           label={t('deletion.title')}
-          detail={t('legal.deleteDetail')}
+          detail={signedOut ? t('legal.deleteDetail') : undefined}
           onPress={() => router.push('/settings/delete')}
         />
       </RowGroup>

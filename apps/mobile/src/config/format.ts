@@ -5,7 +5,15 @@ import { type Language, LANGUAGES, localDigits, localNumber } from './languages'
 
 dayjs.extend(relativeTime);
 
-const CLOCK = { hour: 'numeric', minute: '2-digit', hour12: true } as const;
+/** Each with the hour that ends it. `Intl` would write a Latin "PM" in Bengali, which names the part of the day. */
+const DAY_PARTS = [
+  ['smallHours', 4],
+  ['dawn', 6],
+  ['morning', 12],
+  ['midday', 15],
+  ['afternoon', 18],
+  ['evening', 20],
+] as const;
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
 function language(): Language {
@@ -13,12 +21,12 @@ function language(): Language {
 }
 
 /** Formatters are slow to build, and a list asks for the same one on every card. */
-function momentText(iso: string, options: Intl.DateTimeFormatOptions): string {
-  const locale = LANGUAGES[language()].locale;
+function momentText(iso: string, options: Intl.DateTimeFormatOptions, inLanguage = language()): string {
+  const { locale } = LANGUAGES[inLanguage];
   const key = locale + JSON.stringify(options);
   const formatter = formatters.get(key) ?? new Intl.DateTimeFormat(locale, options);
   formatters.set(key, formatter);
-  return digitsText(formatter.format(new Date(iso)));
+  return localDigits(formatter.format(new Date(iso)), inLanguage);
 }
 
 /** The language's digits, ungrouped: for years and the like. */
@@ -36,7 +44,7 @@ export function dateText(date: string): string {
   const [, month, day] = date.split('-');
   return momentText(date, {
     year: 'numeric',
-    month: month ? 'short' : undefined,
+    month: month ? LANGUAGES[language()].dateNames : undefined,
     day: day ? 'numeric' : undefined,
     timeZone: date.includes('T') ? undefined : 'UTC',
   });
@@ -44,13 +52,17 @@ export function dateText(date: string): string {
 
 /** "6:30 pm" for the wall-clock time `18:30`. */
 export function timeText(time: string): string {
-  return momentText(`2000-01-01T${time}:00Z`, { ...CLOCK, timeZone: 'UTC' });
+  const [hour, minute] = time.split(':');
+  const part = DAY_PARTS.find(([, end]) => Number(hour) < end)?.[0] ?? 'night';
+  return i18n.t(`clock.${part}`, { time: digitsText(`${Number(hour) % 12 || 12}:${minute}`) });
 }
 
 /** "Sun, 28 Mar 2027, 6:00 pm" for an instant, in the given zone or else the device's. */
 export function dateTimeText(instant: string, timeZone?: string): string {
-  const day = { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' } as const;
-  return momentText(instant, { ...day, ...CLOCK, timeZone });
+  const names = LANGUAGES[language()].dateNames;
+  const day = { weekday: names, day: 'numeric', month: names, year: 'numeric' } as const;
+  const time = momentText(instant, { hour: '2-digit', minute: '2-digit', hourCycle: 'h23', timeZone }, 'en');
+  return `${momentText(instant, { ...day, timeZone })}, ${timeText(time)}`;
 }
 
 /** "5 minutes ago" or "in 3 days". */

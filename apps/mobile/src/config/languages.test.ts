@@ -1,6 +1,6 @@
 import bn from '@/locales/bn';
 import en from '@/locales/en';
-import { dateText, dateTimeText, distanceText, numberText, relativeText } from './format';
+import { dateText, dateTimeText, distanceText, numberText, relativeText, timeText } from './format';
 import { i18n, useLanguage } from './i18n';
 import { LANGUAGES } from './languages';
 import { ruleText } from './rule-text';
@@ -35,6 +35,8 @@ it("uses Bengali digits for numbers, and leaves members' text alone", async () =
   expect(numberText(150_000)).toBe('১,৫০,০০০');
   expect(dateText('2026-04-01')).toMatch(/^১ .+ ২০২৬$/);
   expect(relativeText(new Date(Date.now() - 300_000).toISOString())).toBe('৫ মিনিট আগে');
+  expect(['00:05', '12:00', '18:30'].map(timeText).join()).toMatch(/^রাত\s১২:০৫,দুপুর\s১২:০০,সন্ধ্যা\s৬:৩০$/);
+  expect(dateTimeText('2027-03-28T16:00:00Z', 'Asia/Dhaka')).not.toMatch(/[a-z\d]/i);
   expect(ruleText('common.tooLow', { limit: 1950 })).toContain('১৯৫০');
   expect(i18n.t('removeItem', { name: 'S3 {{x}} $t(back)' })).toBe('S3 {{x}} $t(back) সরান');
 });

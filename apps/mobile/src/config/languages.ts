@@ -6,15 +6,18 @@ interface LanguageSpec {
   /** The locale of its dates and numbers. */
   locale: string;
   digits: string;
+  /** How months and weekdays are named. Not every language shortens them well. */
+  dateNames: 'short' | 'long';
   load: () => Promise<Record<string, object>>;
 }
 
 export const LANGUAGES = {
-  en: { name: 'English', locale: 'en-GB', digits: '0123456789', load: async () => en },
+  en: { name: 'English', locale: 'en-GB', digits: '0123456789', dateNames: 'short', load: async () => en },
   bn: {
     name: 'বাংলা',
     locale: 'bn-BD',
     digits: '০১২৩৪৫৬৭৮৯',
+    dateNames: 'long',
     load: async () => (await import('@/locales/bn')).default,
   },
 } satisfies Record<string, LanguageSpec>;

@@ -16,7 +16,7 @@ export default function InviteDonorsScreen(): ReactNode {
   const { t } = useTranslation('donor');
   const { place, change, invitation, url } = useInvitation();
   const actions = (
-    <Row>
+    <Row wrap>
       <Button
         grow
         variant="secondary"

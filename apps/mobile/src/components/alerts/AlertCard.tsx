@@ -17,7 +17,7 @@ export function AlertCard({ alert, isNew }: { alert: InboxAlert; isNew: boolean 
   return (
     <Card onPress={() => open(alert)}>
       <AlertSummary alert={alert}>
-        <Row spread>
+        <Row spread wrap>
           <Text variant="meta" color="faint">
             {relativeText(alert.createdAt)}
           </Text>

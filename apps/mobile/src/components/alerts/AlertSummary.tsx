@@ -12,14 +12,14 @@ export function AlertSummary({ alert, children }: { alert: InboxAlert; children?
   const { icon, tone } = ALERT_LOOKS[alert.kind];
   const { title, detail } = useAlertWords(alert);
   return (
-    <Row gap="md">
+    <Row top gap="md">
       <IconTile icon={icon} tone={tone} />
       <Column grow gap="xs">
         <Text variant="cardTitle" numberOfLines={3}>
           {title}
         </Text>
         {!!detail && (
-          <Text variant="meta" color="muted" numberOfLines={2}>
+          <Text variant="meta" color="muted" numberOfLines={3}>
             {detail}
           </Text>
         )}

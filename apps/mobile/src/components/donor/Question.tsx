@@ -26,7 +26,7 @@ export function Question({ icon, tone, title, text, children }: Props): ReactNod
           <Text color="muted">{text}</Text>
         </Column>
       </Row>
-      <Row>{children}</Row>
+      <Row wrap>{children}</Row>
     </Card>
   );
 }

@@ -55,7 +55,11 @@ export function DateTimeField<In extends FieldValues, Out>({
 // Only a browser's inputs fit side by side: iOS opens its pickers in place, at full width.
 const sideBySide = Platform.OS === 'web';
 const styles = StyleSheet.create({
-  pair: { flexDirection: sideBySide ? 'row' : 'column', gap: space.sm },
-  date: sideBySide ? { flex: 6 } : {},
-  time: sideBySide ? { flex: 5 } : {},
+  pair: {
+    flexDirection: sideBySide ? 'row' : 'column',
+    flexWrap: sideBySide ? 'wrap' : 'nowrap',
+    gap: space.sm,
+  },
+  date: sideBySide ? { flexGrow: 1, flexBasis: 190 } : {},
+  time: sideBySide ? { flexGrow: 1, flexBasis: 130 } : {},
 });

@@ -16,14 +16,15 @@ export interface ShellProps {
   optional?: boolean;
 }
 
-/** A label above a control, and its error or hint below. */
+/** A label above a control, and its error or hint below. `noteId` lets the control point to them. */
 export function FieldShell({
   label,
   hint,
   error,
   optional,
+  noteId,
   children,
-}: ShellProps & { children: ReactNode }): ReactNode {
+}: ShellProps & { noteId?: string; children: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const wrong = use(WrongFields);
   const shell = useRef<View>(null);
@@ -53,13 +54,13 @@ export function FieldShell({
       {!!error && (
         <Row top gap="xs">
           <Icon name="alert-circle" size={15} color="red" />
-          <Text role="alert" aria-live="polite" variant="meta" color="red" style={styles.fill}>
+          <Text id={noteId} role="alert" aria-live="polite" variant="meta" color="red" style={styles.fill}>
             {error}
           </Text>
         </Row>
       )}
       {!!hint && (
-        <Text variant="meta" color="muted">
+        <Text id={error ? undefined : noteId} variant="meta" color="muted">
           {hint}
         </Text>
       )}

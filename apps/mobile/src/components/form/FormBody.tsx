@@ -2,8 +2,10 @@ import { type ReactNode, type RefObject, useEffect, useRef, useState } from 'rea
 import { type FieldValues, FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { type ScrollView, StyleSheet, View } from 'react-native';
+import { Locked } from '@/components/ui/Locked';
 import { Note } from '@/components/ui/Note';
 import type { FormHandle } from '@/hooks/form/useSavedForm';
+import { useOnline } from '@/hooks/session/useOnline';
 import { space } from '@/theme/tokens';
 import { WrongFields } from './FieldShell';
 
@@ -13,21 +15,19 @@ const HEADROOM = 120;
 interface Props<In extends FieldValues, Out> {
   form: FormHandle<In, Out>;
   scrollRef?: RefObject<ScrollView | null>;
-  /** False where the remark about a restored draft would be out of place. */
-  mentionDraft?: boolean;
   children: ReactNode;
 }
 
-/** The fields, once the draft has been read. After a failed attempt it scrolls to the first error. */
+/** The fields, once the draft has been read, and locked while offline. A failed attempt scrolls to the first error. */
 export function FormBody<In extends FieldValues, Out>({
   form,
   scrollRef,
-  mentionDraft = true,
   children,
 }: Props<In, Out>): ReactNode {
   const { t } = useTranslation();
   const body = useRef<View>(null);
   const [wrong] = useState(() => new Set<View>());
+  const locked = !useOnline();
   const { faults, draft } = form;
 
   useEffect(() => {
@@ -47,17 +47,27 @@ export function FormBody<In extends FieldValues, Out>({
   return (
     <FormProvider {...form}>
       <WrongFields value={wrong}>
-        <View ref={body} collapsable={false} style={styles.body}>
-          {mentionDraft && draft.status === 'restored' && (
-            <Note icon="document-text-outline" action={{ label: t('discardDraft'), onPress: draft.discard }}>
-              {t('draftRestored')}
-            </Note>
-          )}
-          {children}
+        <View
+          ref={body}
+          collapsable={false}
+          aria-disabled={locked}
+          style={[styles.body, locked && styles.locked]}
+        >
+          <Locked value={locked}>
+            {draft.status === 'restored' && (
+              <Note
+                icon="document-text-outline"
+                action={{ label: t('discardDraft'), onPress: draft.discard }}
+              >
+                {t('draftRestored')}
+              </Note>
+            )}
+            {children}
+          </Locked>
         </View>
       </WrongFields>
     </FormProvider>
   );
 }
 
-const styles = StyleSheet.create({ body: { gap: space.fields } });
+const styles = StyleSheet.create({ body: { gap: space.fields }, locked: { opacity: 0.6 } });

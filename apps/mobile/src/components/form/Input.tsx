@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useId } from 'react';
 import type { TextInputProps } from 'react-native';
 import { TextBox, type TextBoxProps } from '@/components/ui/TextBox';
 import { FieldShell, type ShellProps } from './FieldShell';
@@ -18,11 +18,13 @@ export interface InputProps extends Omit<TextBoxProps, 'invalid'>, Omit<ShellPro
 
 /** A labelled text box. Children go between the box and its error. */
 export function Input({ label, hint, error, optional, keypad, children, ...props }: InputProps): ReactNode {
+  const noteId = useId();
   return (
-    <FieldShell label={label} hint={hint} error={error} optional={optional}>
+    <FieldShell label={label} hint={hint} error={error} optional={optional} noteId={noteId}>
       <TextBox
         label={label}
         accessibilityHint={error ?? hint}
+        aria-describedby={error || hint ? noteId : undefined}
         invalid={!!error}
         {...(keypad && KEYPADS[keypad])}
         {...props}

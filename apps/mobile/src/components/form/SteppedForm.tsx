@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { type ScrollView, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { FadeIn } from '@/components/ui/FadeIn';
-import { Column, Row } from '@/components/ui/Layout';
+import { Row } from '@/components/ui/Layout';
 import { Screen, type ScreenProps, TopBar } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { TwoToneTitle } from '@/components/ui/TwoToneTitle';
 import { useSteps } from '@/hooks/form/useSteps';
+import { useOnline } from '@/hooks/session/useOnline';
+import { moveFocus } from '@/platform/focus';
 import { makeStyles } from '@/theme/makeStyles';
 import { FormBody } from './FormBody';
 import { ConnectNote, SubmitBar, type SubmitProps } from './SubmitBar';
@@ -34,6 +36,7 @@ export function SteppedForm<In extends FieldValues, Out>({
 }: Props<In, Out>): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const online = useOnline();
   const scrollRef = useRef<ScrollView>(null);
   const { index, next, previous } = useSteps(submit.form, steps);
   useEffect(() => void scrollRef.current?.scrollTo({ y: 0, animated: false }), [index]);
@@ -47,7 +50,7 @@ export function SteppedForm<In extends FieldValues, Out>({
   const onward = (
     <>
       <ConnectNote />
-      <Button label={t('next')} onPress={next} />
+      <Button label={t('next')} disabled={!online} onPress={next} />
     </>
   );
   return (
@@ -56,21 +59,30 @@ export function SteppedForm<In extends FieldValues, Out>({
       scrollRef={scrollRef}
       footer={index < steps.length - 1 ? onward : <SubmitBar {...submit} />}
     >
-      <FormBody form={submit.form} scrollRef={scrollRef} mentionDraft={index === 0}>
+      <FormBody form={submit.form} scrollRef={scrollRef}>
         {step && (
           <FadeIn key={index} style={styles.step}>
-            <Column gap="xs" style={styles.heading}>
-              <Text variant="label" color="red">
-                {step.eyebrow}
-              </Text>
-              <TwoToneTitle>{step.title}</TwoToneTitle>
-              {!!step.intro && <Text color="muted">{step.intro}</Text>}
-            </Column>
+            <Heading {...step} />
             {step.content}
           </FadeIn>
         )}
       </FormBody>
     </Screen>
+  );
+}
+
+/** Takes the focus when its step opens, so that the keyboard and a screen reader start at the top. */
+function Heading({ eyebrow, title, intro }: Pick<Step, 'eyebrow' | 'title' | 'intro'>): ReactNode {
+  const heading = useRef<View>(null);
+  useEffect(() => void (heading.current && moveFocus(heading.current)), []);
+  return (
+    <View ref={heading} accessible tabIndex={-1} style={useStyles().heading}>
+      <Text variant="label" color="red">
+        {eyebrow}
+      </Text>
+      <TwoToneTitle>{title}</TwoToneTitle>
+      {!!intro && <Text color="muted">{intro}</Text>}
+    </View>
   );
 }
 
@@ -101,7 +113,7 @@ function Progress({ step, total }: { step: number; total: number }): ReactNode {
 
 const useStyles = makeStyles(({ colors, tones, radius, space }) => ({
   step: { gap: space.fields },
-  heading: { marginBottom: space.xs },
+  heading: { gap: space.xs, marginBottom: space.xs, outlineStyle: 'solid', outlineWidth: 0 },
   segment: { flex: 1, height: 4, borderRadius: radius.round, backgroundColor: tones.neutral.border },
   reached: { backgroundColor: colors.red },
 }));

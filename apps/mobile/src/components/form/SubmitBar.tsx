@@ -42,7 +42,11 @@ export function SubmitBar<In extends FieldValues, Out>({
 export function ConnectNote(): ReactNode {
   const { t } = useTranslation();
   return (
-    !useOnline() && <Note alert tone="warning" icon="cloud-offline-outline" title={t('connectToPost')} />
+    !useOnline() && (
+      <Note alert tone="warning" icon="cloud-offline-outline" title={t('connectToPost')}>
+        {t('keptMeanwhile')}
+      </Note>
+    )
   );
 }
 

@@ -44,8 +44,8 @@ function Plain(defaults: Partial<z.input<typeof schema>>) {
   );
 }
 
-function Stepped() {
-  const form = useSavedForm({ schema, defaults: BLANK, save });
+function Stepped(defaults: Partial<z.input<typeof schema>>) {
+  const form = useSavedForm({ schema, defaults: { ...BLANK, ...defaults }, draftKey: 'steps', save });
   const step = (name: 'title' | 'units') => ({
     eyebrow: 'Step',
     title: `The ${name}`,
@@ -159,13 +159,17 @@ it('never lets a stale draft turn a switch back on', async () => {
   expect(sent(0).changed).toEqual({ title: 'New' });
 });
 
-it('says "Connect to post" offline, and posts nothing on reconnecting', async () => {
+it('is locked offline with "Connect to post", keeps its input, and posts nothing on reconnecting', async () => {
   await renderKit(<Plain title="Plasma" />);
   await setOnline(false);
   expect(screen.getByText('Connect to post')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Title')).toHaveProp('readOnly', true);
+  expect(screen.getByRole('switch')).toBeDisabled();
   await press('Post');
   await setOnline(true);
   await settle();
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Plasma');
+  expect(screen.getByRole('switch')).toBeEnabled();
   expect(save).not.toHaveBeenCalled();
 });
 
@@ -202,4 +206,20 @@ it('checks each step, and returns to the step that the server refuses', async ()
   await press('Post');
   expect(screen.getByLabelText('title')).toHaveDisplayValue('Plasma');
   expect(screen.getByText('Taken.')).toBeOnTheScreen();
+});
+
+it('reopens at the step reached, unless the draft is discarded or the form starts from other values', async () => {
+  const reopen = async (defaults = {}) => {
+    screen.unmount();
+    await renderKit(<Stepped {...defaults} />);
+  };
+  await renderKit(<Stepped />);
+  await type('title', 'Plasma');
+  await press('Next');
+  await reopen({ visible: true });
+  expect(screen.getByLabelText('title')).toHaveDisplayValue('Plasma');
+  await reopen();
+  expect(screen.getByText('2 / 2')).toBeOnTheScreen();
+  await press('Discard draft');
+  expect(screen.getByLabelText('title')).toHaveDisplayValue('');
 });

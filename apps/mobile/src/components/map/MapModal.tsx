@@ -1,9 +1,10 @@
 import type { GeoPoint } from '@community/domain/core';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
+import { Overlay } from '@/components/ui/Overlay';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { MAP_BOUNDS } from '@/constants/map-tiles';
@@ -61,7 +62,7 @@ export function MapModal({ title, start, country, rounded, onConfirm, onClose }:
   );
 
   return (
-    <Modal aria-label={title} statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+    <Overlay label={title} onClose={onClose}>
       <Screen title={title} onBack={onClose} scroll={false} footer={footer}>
         <View style={styles.fill}>
           <MapCanvas
@@ -77,7 +78,7 @@ export function MapModal({ title, start, country, rounded, onConfirm, onClose }:
           />
         </View>
       </Screen>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -47,7 +47,7 @@ export function PointPicker({ label, value, onChange, rounded = false, ...place 
             <Text role="alert" color="warning">
               {t('placeChanged')}
             </Text>
-            <Row>
+            <Row wrap>
               <Button small grow variant="tinted" label={t('clearPoint')} onPress={() => choose(null)} />
               <Button small grow variant="secondary" label={t('keepPoint')} onPress={placeChange.keep} />
             </Row>

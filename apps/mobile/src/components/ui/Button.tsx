@@ -38,7 +38,7 @@ export function Button({ label, onPress, variant = 'primary', icon, small, ...pr
     <Touchable
       aria-label={accessibilityLabel ?? label}
       aria-busy={loading}
-      disabled={disabled || loading}
+      disabled={disabled}
       feedback={variant === 'primary' ? 'action' : 'choice'}
       onPress={onPress}
       style={[

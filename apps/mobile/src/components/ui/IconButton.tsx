@@ -38,7 +38,8 @@ export function IconButton({
   return (
     <Touchable
       aria-label={label}
-      disabled={disabled || loading}
+      aria-busy={loading}
+      disabled={disabled}
       feedback="choice"
       onPress={onPress}
       style={styles.target}

@@ -38,7 +38,7 @@ const gaps = StyleSheet.create(
 const styles = StyleSheet.create({
   grow: { flex: 1, minWidth: 0 },
   row: { flexDirection: 'row', alignItems: 'center' },
-  wrap: { flexWrap: 'wrap' },
+  wrap: { flexWrap: 'wrap', maxWidth: '100%' },
   spread: { justifyContent: 'space-between' },
   top: { alignItems: 'flex-start' },
 });

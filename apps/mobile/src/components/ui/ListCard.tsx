@@ -60,20 +60,23 @@ export function ListCard({ stripe, actions, onPress, children, ...props }: Props
 }
 
 function Head({ title, subtitle, icon, leading, tone, trailing }: Props): ReactNode {
+  const styles = useStyles();
   return (
     <Row gap="md">
       {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
-      <View style={useStyles().words}>
-        <Text variant="cardTitle" numberOfLines={2}>
-          {title}
-        </Text>
-        {!!subtitle && (
-          <Text variant="meta" color="muted" numberOfLines={2}>
-            {subtitle}
+      <Row grow wrap>
+        <View style={styles.words}>
+          <Text variant="cardTitle" numberOfLines={3}>
+            {title}
           </Text>
-        )}
-      </View>
-      {!!trailing && <View>{trailing}</View>}
+          {!!subtitle && (
+            <Text variant="meta" color="muted" numberOfLines={3}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {!!trailing && <View style={styles.trailing}>{trailing}</View>}
+      </Row>
     </Row>
   );
 }
@@ -111,7 +114,9 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
   },
   stripe: { height: 3 },
   body: { gap: space.md, padding: space.card, borderRadius: radius.card, outlineOffset: -2 },
-  words: { flex: 1, gap: 1 },
+  // What trails goes under the words when it would leave them less than this.
+  words: { flexGrow: 1, flexBasis: '60%', gap: 1 },
+  trailing: { maxWidth: '100%' },
   figure: { flexShrink: 1, alignItems: 'baseline', rowGap: 0 },
   actions: { paddingHorizontal: space.card, paddingBottom: space.card },
 }));

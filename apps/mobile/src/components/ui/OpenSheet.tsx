@@ -3,7 +3,6 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   type LayoutChangeEvent,
-  Modal,
   Platform,
   Pressable,
   StyleSheet,
@@ -17,6 +16,7 @@ import { makeStyles } from '@/theme/makeStyles';
 import { FadeIn } from './FadeIn';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
+import { Overlay } from './Overlay';
 import type { SheetProps } from './Sheet';
 import { Text } from './Text';
 import { TextInputKind } from './TextBox';
@@ -27,20 +27,12 @@ const SPRING = { damping: 40, stiffness: 420, mass: 1, overshootClamping: true }
 // The sheet's own input throws on blur in a browser.
 const SheetInput = Platform.OS === 'web' ? TextInput : BottomSheetTextInput;
 
-/** The Modal holds and returns the focus, and closes on Escape and on Android's Back. */
-export default function OpenSheet({ open, ...props }: SheetProps & { open: boolean }): ReactNode {
-  if (!open) return null;
+export function OpenSheet(props: SheetProps): ReactNode {
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={props.title}
-      onRequestClose={props.onClose}
-    >
+    <Overlay transparent label={props.title} onClose={props.onClose}>
       <Panel {...props} />
       <Toasts />
-    </Modal>
+    </Overlay>
   );
 }
 

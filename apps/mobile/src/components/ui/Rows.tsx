@@ -32,22 +32,37 @@ export function RowGroup({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-function Lead({ label, icon, tone = 'neutral', detail, value }: RowProps & { value?: string }): ReactNode {
+interface LeadProps extends RowProps {
+  /** Under the label, and larger than it. */
+  value?: string;
+  /** Beside the label, or under it where there is no room. */
+  aside?: string;
+}
+
+function Lead({ label, icon, tone = 'neutral', detail, value, aside }: LeadProps): ReactNode {
+  const styles = useStyles();
   return (
     <>
       {icon && <IconTile icon={icon} tone={tone} size="small" />}
-      <View style={useStyles().words}>
-        <Text variant={value ? 'meta' : 'cardTitle'} color={value ? 'muted' : 'text'}>
-          {label}
-        </Text>
-        {!!value && (
-          <Text variant="cardTitle" selectable>
-            {value}
+      <View style={styles.pair}>
+        <View style={styles.words}>
+          <Text variant={value ? 'meta' : 'cardTitle'} color={value ? 'muted' : 'text'}>
+            {label}
           </Text>
-        )}
-        {!!detail && (
-          <Text variant="meta" color="muted">
-            {detail}
+          {!!value && (
+            <Text variant="cardTitle" selectable>
+              {value}
+            </Text>
+          )}
+          {!!detail && (
+            <Text variant="meta" color="muted">
+              {detail}
+            </Text>
+          )}
+        </View>
+        {!!aside && (
+          <Text color="muted" numberOfLines={2} style={styles.aside}>
+            {aside}
           </Text>
         )}
       </View>
@@ -67,12 +82,7 @@ export function LinkRow({
       onPress={onPress}
       style={styles.row}
     >
-      <Lead {...lead} />
-      {!!value && (
-        <Text color="muted" numberOfLines={2} style={styles.value}>
-          {value}
-        </Text>
-      )}
+      <Lead {...lead} aside={value} />
       <Icon name="chevron-forward" size={16} color="faint" />
     </Touchable>
   );
@@ -135,8 +145,9 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     paddingVertical: space.md,
     borderRadius: radius.button,
   },
-  words: { flex: 1, gap: 1 },
-  value: { maxWidth: '42%' },
+  pair: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  words: { flexGrow: 1, flexBasis: '60%', gap: 1 },
+  aside: { flexShrink: 1 },
   track: { width: 46, padding: 3, borderRadius: radius.round, backgroundColor: colors.outline },
   on: { alignItems: 'flex-end', backgroundColor: colors.red },
   disabled: { opacity: 0.5 },

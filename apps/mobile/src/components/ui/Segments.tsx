@@ -37,6 +37,7 @@ export function Segments<V>({ label, options, value, onChange }: ChoiceProps<V>)
 const useStyles = makeStyles(({ colors, tones, radius, space, size, scheme }) => ({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     borderRadius: radius.input,
     backgroundColor: scheme === 'dark' ? colors.input : colors.raised,
   },

@@ -1,4 +1,7 @@
-import { lazy, type ReactNode, Suspense } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
+import { i18n } from '@/config/i18n';
+import { useEvent } from '@/hooks/ui/useEvent';
+import { toast } from '@/platform/toast';
 
 export interface SheetProps {
   onClose: () => void;
@@ -9,13 +12,17 @@ export interface SheetProps {
   children?: ReactNode;
 }
 
-const OpenSheet = lazy(() => import('./OpenSheet'));
-
-/** A bottom sheet. Its animation libraries are large, so they load apart from the first screen. */
+/**
+ * A bottom sheet. Its animation libraries are large, so they load apart from the first screen.
+ * If that fails, the screen stays as it is, and the next opening tries again.
+ */
 export function Sheet({ open, ...props }: SheetProps & { open: boolean }): ReactNode {
-  return (
-    <Suspense>
-      <OpenSheet open={open} {...props} />
-    </Suspense>
-  );
+  const [code, setCode] = useState<typeof import('./OpenSheet')>();
+  const giveUp = useEvent(() => {
+    if (!open) return;
+    props.onClose();
+    toast.error(i18n.t('loadFailedDetail'));
+  });
+  useEffect(() => void (code ?? import('./OpenSheet').then(setCode, giveUp)), [code, open, giveUp]);
+  return open && code && <code.OpenSheet {...props} />;
 }

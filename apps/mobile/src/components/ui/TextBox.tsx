@@ -4,6 +4,7 @@ import { makeStyles } from '@/theme/makeStyles';
 import { largestScale, typeScale } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 import { Icon, type IconName } from './Icon';
+import { Locked } from './Locked';
 
 export interface TextBoxProps extends TextInputProps {
   label: string;
@@ -30,6 +31,7 @@ export function TextBox({
   const styles = useBoxStyles();
   const { colors, scheme } = useTheme();
   const kind = { Input: use(TextInputKind) };
+  const locked = use(Locked);
   const [focused, setFocused] = useState(false);
   return (
     <View style={[styles.box, invalid && styles.invalid, focused && styles.focused]}>
@@ -41,6 +43,7 @@ export function TextBox({
       <kind.Input
         aria-label={label}
         aria-invalid={invalid}
+        readOnly={locked}
         placeholderTextColor={colors.faint}
         cursorColor={colors.red}
         keyboardAppearance={scheme}

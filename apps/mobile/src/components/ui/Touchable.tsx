@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { type Haptic, haptic } from '@/platform/haptics';
 import { spaceBarProps } from '@/platform/page';
+import { Locked } from './Locked';
 
 interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => void;
@@ -9,10 +10,11 @@ interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
 }
 
-/** The base of every control: a role, a pressed look, a haptic and the keyboard. */
+/** The base of every control: a role, a pressed look, a haptic and the keyboard. A busy one keeps the focus. */
 export function Touchable({ onPress, feedback, role = 'button', style, ...props }: Props): ReactNode {
+  const disabled = use(Locked) || props.disabled;
   const press = (): void => {
-    if (props.disabled) return;
+    if (disabled || props['aria-busy']) return;
     if (feedback) haptic(feedback);
     onPress();
   };
@@ -23,6 +25,7 @@ export function Touchable({ onPress, feedback, role = 'button', style, ...props 
       style={({ pressed }) => [style, pressed && styles.pressed]}
       {...(role !== 'button' && role !== 'link' && spaceBarProps(press))}
       {...props}
+      disabled={disabled}
     />
   );
 }

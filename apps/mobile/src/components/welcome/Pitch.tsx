@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text as NativeText } from 'react-native';
+import { Text as NativeText, useWindowDimensions } from 'react-native';
 
 import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -12,9 +12,12 @@ import { PulsingLogo } from './PulsingLogo';
 export function Pitch(): ReactNode {
   const { t } = useTranslation('session');
   const styles = useStyles();
+  const { height, fontScale } = useWindowDimensions();
+  // On a short screen the two buttons need the room.
+  const roomy = height / fontScale >= 720;
   return (
     <Column gap="md" style={styles.pitch}>
-      <PulsingLogo />
+      {roomy && <PulsingLogo />}
       <Text variant="label" color="muted" center>
         {t('welcome.eyebrow')}
       </Text>

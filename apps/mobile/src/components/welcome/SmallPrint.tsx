@@ -14,7 +14,7 @@ export function SmallPrint(): ReactNode {
       <Text variant="meta" color="muted" center>
         {t('welcome.noMedicalService')}
       </Text>
-      <Row style={styles.links}>
+      <Row wrap style={styles.links}>
         <Button
           small
           variant="ghost"

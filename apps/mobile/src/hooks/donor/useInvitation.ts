@@ -2,6 +2,7 @@ import { invitationPath, readInvitation, type Invitation } from '@community/doma
 import { useState } from 'react';
 import { serverUrl } from '@/config/server';
 import { useMe } from '@/hooks/session/useMe';
+import { useMyDonor } from './useMyDonor';
 
 interface InvitationState {
   place: { country: string; city: string; institute: string };
@@ -11,15 +12,17 @@ interface InvitationState {
   url: string;
 }
 
-/** A drive's link, which starts from her own city and first public institute. */
+/** A drive's link, which starts from where she donates and her first public institute. */
 export function useInvitation(): InvitationState {
-  const { country, city, education } = useMe();
-  const institute = education.find((entry) => entry.onProfile)?.institute ?? '';
-  const [place, setPlace] = useState({ country, city, institute });
+  const me = useMe();
+  const { country, city } = useMyDonor().data ?? me;
+  const institute = me.education.find((entry) => entry.onProfile)?.institute ?? '';
+  const [typed, setTyped] = useState<Partial<InvitationState['place']>>({});
+  const place = { country, city, institute, ...typed };
   const invitation = readInvitation(place);
   return {
     place,
-    change: (part) => setPlace((before) => ({ ...before, ...part })),
+    change: (part) => setTyped((before) => ({ ...before, ...part })),
     invitation,
     url: serverUrl(invitationPath(invitation)),
   };

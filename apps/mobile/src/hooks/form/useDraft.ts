@@ -9,10 +9,15 @@ interface StoredDraft {
   idempotencyKey: string;
   /** Only what the member changed, so that a stale draft never undoes a later save. */
   changes: FieldValues;
+  /** The step reached, and what the form started from. With other starting values, she must see each step. */
+  place?: { step: number; baseline: FieldValues };
 }
 
 export interface Draft {
   status: 'reading' | 'fresh' | 'restored';
+  /** The open step of a stepped form. */
+  step: number;
+  goToStep: (step: number) => void;
   /** The values as last saved, which changes are measured from. */
   baseline: () => FieldValues;
   /** Stores the draft, and gives the key under which to send it. */
@@ -26,21 +31,23 @@ export interface Draft {
 /** A full or broken disk costs the draft, and must not stop the form. */
 const ignore = (): null => null;
 
-/** Keeps a form's changes and idempotency key in the account's storage. Without a name, in memory only. */
+/** Keeps a form's changes, step and idempotency key in the account's storage. Without a name, in memory only. */
 export function useDraft<In extends FieldValues, Out>(
   form: UseFormReturn<In, unknown, Out>,
   name: string | undefined,
 ): Draft {
   const slot = name && `draft:${name}`;
   const [status, setStatus] = useState<Draft['status']>(slot ? 'reading' : 'fresh');
+  const [step, setStep] = useState(0);
   const [first] = useState(() => ({ values: copyOf(form.getValues()), key: uuid.v4() }));
   const baseline = useRef<FieldValues>(first.values);
   const key = useRef(first.key);
 
-  const keep = async (): Promise<string> => {
+  const keep = async (at = step): Promise<string> => {
     const draft: StoredDraft = {
       idempotencyKey: key.current,
       changes: differences(form.getValues(), baseline.current),
+      place: at > 0 ? { step: at, baseline: baseline.current } : undefined,
     };
     if (slot) await accountStorage.setItem(slot, JSON.stringify(draft)).catch(ignore);
     return draft.idempotencyKey;
@@ -56,6 +63,9 @@ export function useDraft<In extends FieldValues, Out>(
     const changed = Object.keys(changes).length > 0;
     if (draft) key.current = draft.idempotencyKey;
     if (changed) form.reset({ ...form.getValues(), ...changes }, { keepDefaultValues: true });
+    const { place } = draft ?? {};
+    if (changed && place && JSON.stringify(place.baseline) === JSON.stringify(baseline.current))
+      setStep(place.step);
     setStatus(changed ? 'restored' : 'fresh');
   });
   useEffect(() => {
@@ -69,8 +79,14 @@ export function useDraft<In extends FieldValues, Out>(
 
   return {
     status,
+    step,
+    goToStep: (next) => {
+      setStep(next);
+      setStatus('fresh');
+      void keep(next);
+    },
     baseline: () => baseline.current,
-    keep,
+    keep: () => keep(),
     renewKey: () => {
       key.current = uuid.v4();
       void keep();
@@ -81,6 +97,7 @@ export function useDraft<In extends FieldValues, Out>(
     },
     discard: () => {
       form.reset(baseline.current as In);
+      setStep(0);
       forget();
     },
   };

@@ -38,7 +38,7 @@ export interface FormHandle<In extends FieldValues, Out> extends UseFormReturn<I
   refusal: ApiError | null;
   /** The paths at fault in the latest failed attempt. A new array each time, so that a frame can react. */
   faults: readonly string[];
-  draft: Pick<Draft, 'status' | 'discard'>;
+  draft: Pick<Draft, 'status' | 'step' | 'goToStep' | 'discard'>;
 }
 
 export type SavedForm<S extends z.ZodType<FieldValues, FieldValues>> = FormHandle<z.input<S>, z.output<S>>;

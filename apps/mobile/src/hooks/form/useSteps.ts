@@ -1,7 +1,8 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect } from 'react';
 import type { FieldPath, FieldValues } from 'react-hook-form';
 import { BackHandler, Platform } from 'react-native';
+import { useEvent } from '@/hooks/ui/useEvent';
 import { belongsTo } from './form-errors';
 import type { FormHandle } from './useSavedForm';
 
@@ -17,15 +18,15 @@ export function useSteps<In extends FieldValues, Out>(
   form: FormHandle<In, Out>,
   steps: readonly { fields: readonly FieldPath<In>[] }[],
 ): Steps {
-  const [index, setIndex] = useState(0);
-  const [seen, setSeen] = useState(form.faults);
-  if (form.faults !== seen) {
-    setSeen(form.faults);
+  const index = Math.min(form.draft.step, steps.length - 1);
+  const setIndex = useEvent(form.draft.goToStep);
+  const showFaults = useEvent((faults: readonly string[]) => {
     const atFault = steps.findIndex(({ fields }) =>
-      fields.some((name) => form.faults.some((path) => belongsTo(path, name))),
+      fields.some((name) => faults.some((path) => belongsTo(path, name))),
     );
-    if (atFault >= 0) setIndex(atFault);
-  }
+    if (atFault >= 0 && atFault !== index) setIndex(atFault);
+  });
+  useEffect(() => showFaults(form.faults), [form.faults, showFaults]);
 
   useFocusEffect(
     useCallback(() => {
@@ -34,7 +35,7 @@ export function useSteps<In extends FieldValues, Out>(
         setIndex(index - 1);
         return true;
       }).remove;
-    }, [index]),
+    }, [index, setIndex]),
   );
 
   return {

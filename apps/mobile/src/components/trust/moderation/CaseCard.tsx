@@ -23,12 +23,11 @@ export function CaseCard({ item, onChoose }: Props): ReactNode {
   const urgent = item.targetType === 'request';
   const verdicts = VERDICTS.filter((verdict) => verdict !== 'remove' || item.targetType !== 'user');
   const state = item.deleted ? 'deleted' : item.hidden ? 'hidden' : 'showing';
+  const facts = [t(`moderation.types.${item.targetType}`), item.ownerName, relativeText(item.openedAt)];
   return (
     <ListCard
       title={item.title}
-      subtitle={[t(`moderation.types.${item.targetType}`), item.ownerName, relativeText(item.openedAt)].join(
-        ' · ',
-      )}
+      subtitle={facts.filter((fact) => fact !== item.title).join(' · ')}
       icon={TARGET_ICONS[item.targetType]}
       tone={urgent ? 'red' : 'neutral'}
       stripe={urgent ? 'red' : undefined}

@@ -26,12 +26,12 @@ export function RecoveryCodes({ codes }: { codes: string[] }): ReactNode {
       <Note tone="warning">{t('recovery.keep')}</Note>
       <Card>
         {codes.map((code) => (
-          <Text key={code} variant="subheading" center selectable>
+          <Text key={code} variant="subheading" maxFontSizeMultiplier={1.3} center selectable>
             {code}
           </Text>
         ))}
       </Card>
-      <Row>
+      <Row wrap>
         <Button
           grow
           small

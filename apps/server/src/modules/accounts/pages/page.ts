@@ -42,6 +42,7 @@ const LEGAL_LINKS: Link[] = [
   { to: '/legal/support', label: 'accounts.readSupport' },
 ];
 
+/** A browser gives the focus to the first wrong field, so that its problem is read out. */
 function renderField({ name, label, type, autocomplete, hint }: Field, showing: Showing): Markup {
   const { t, typed = {}, fieldProblems = {} } = showing;
   const problem = fieldProblems[name];
@@ -49,7 +50,7 @@ function renderField({ name, label, type, autocomplete, hint }: Field, showing: 
   const value = type !== 'password' && typeof typed[name] === 'string' && typed[name];
   const shared = markup`id="${name}" name="${name}" type="${type}" required${
     note && markup` aria-describedby="${name}-note"`
-  }${problem && markup` aria-invalid="true"`}`;
+  }${problem && markup` aria-invalid="true" autofocus`}`;
   const control =
     type === 'checkbox'
       ? markup`<label class="tick"><input ${shared}${value && ' checked'}>${t(label)}</label>`
