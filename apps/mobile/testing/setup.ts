@@ -8,9 +8,12 @@ jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 
+// The makers of these ship none that keeps state.
+jest.mock('expo-file-system', () => require('./file-system'));
 jest.mock('expo-secure-store', () => {
   const kept = new Map<string, string>();
   return {
+    __esModule: true,
     getItemAsync: async (key: string) => kept.get(key) ?? null,
     setItemAsync: async (key: string, value: string) => void kept.set(key, value),
     deleteItemAsync: async (key: string) => void kept.delete(key),

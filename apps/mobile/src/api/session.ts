@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { OwnProfile } from '@community/domain/members';
 
 import { MEMBER_KEY } from '@/constants/sign-in';
+import { wipeCachedFiles } from '@/platform/cached-files';
 import { refreshTokenStore } from '@/platform/refresh-token';
 import { wipeAccountStorage } from '@/store/account-storage';
 import { closeCache, ME_KEY, openCache, queryClient } from '@/store/query-cache';
@@ -32,7 +33,7 @@ async function leave({ expired }: { expired: boolean }): Promise<void> {
   tokens = null;
   useSession.setState({ status: 'signedOut', memberId: null, expired });
   closeCache();
-  await Promise.all([dropping, AsyncStorage.removeItem(MEMBER_KEY), wipeAccountStorage()]);
+  await Promise.all([dropping, AsyncStorage.removeItem(MEMBER_KEY), wipeAccountStorage(), wipeCachedFiles()]);
 }
 
 const expire = (): void => void leave({ expired: true });

@@ -63,11 +63,13 @@ export function MomentInput({
   const { language } = useLanguage();
   const [open, setOpen] = useState(false);
   const { pattern, read, show, icon, prompt } = MODES[mode];
-  const start = value || clamp(dayjs().format(pattern), min, max);
+  // The picker throws if its limits cross, as they do for a post that is past its last possible day.
+  const first = min && clamp(min, undefined, max);
+  const start = value || clamp(dayjs().format(pattern), first, max);
   const picker = {
     mode,
     value: read(start).toDate(),
-    minimumDate: min ? read(min).startOf('day').toDate() : undefined,
+    minimumDate: first ? read(first).startOf('day').toDate() : undefined,
     maximumDate: max ? read(max).endOf('day').toDate() : undefined,
     onChange: (event: DateTimePickerEvent, picked?: Date) => {
       if (event.type === 'set' && picked) onChange(dayjs(picked).format(pattern));

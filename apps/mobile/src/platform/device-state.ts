@@ -10,7 +10,11 @@ export function watchDeviceState(): void {
     NetInfo.addEventListener((state) => setOnline(state.isConnected !== false)),
   );
   focusManager.setEventListener((setFocused) => {
-    const subscription = AppState.addEventListener('change', (state) => setFocused(state === 'active'));
+    const subscription = AppState.addEventListener('change', (state) => {
+      setFocused(state === 'active');
+      // iOS reports no change of network that happened in the background.
+      if (state === 'active') void NetInfo.refresh();
+    });
     return () => subscription.remove();
   });
 }

@@ -1,5 +1,6 @@
 import type { GeoPoint } from '@community/domain/core';
 import * as Location from 'expo-location';
+import { Linking, Platform } from 'react-native';
 
 export type LocationPermission = 'granted' | 'denied' | 'undetermined';
 
@@ -17,9 +18,14 @@ const statusOf = (answer: Promise<Location.LocationPermissionResponse>): Promise
 export const readLocationPermission = (): Promise<LocationPermission> =>
   statusOf(Location.getForegroundPermissionsAsync());
 
-/** Shows the system's question, unless it has been settled already. */
-export const askLocationPermission = (): Promise<LocationPermission> =>
-  statusOf(Location.requestForegroundPermissionsAsync());
+/** Shows the system's question, unless she has agreed. Android would ask again if she gave only an approximate location. */
+export async function askLocationPermission(): Promise<LocationPermission> {
+  const known = await readLocationPermission();
+  return known === 'granted' ? known : statusOf(Location.requestForegroundPermissionsAsync());
+}
+
+/** The app's page in a phone's settings, where alone a final refusal can be undone. A browser has none. */
+export const openSystemSettings = Platform.OS === 'web' ? undefined : (): void => void Linking.openSettings();
 
 /** Where the device is, exactly. Null when it cannot tell in time, as happens indoors. */
 export function readPosition(): Promise<GeoPoint | null> {

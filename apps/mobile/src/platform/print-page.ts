@@ -1,6 +1,7 @@
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { outgoingFile } from './cached-files';
 
 export interface PrintedPage {
   /** The file's name, without its ending. */
@@ -16,8 +17,7 @@ const A4_POINTS = { width: 595, height: 842 };
 export async function printPage({ name, html, margin }: PrintedPage): Promise<void> {
   const margins = { top: margin, right: margin, bottom: margin, left: margin };
   const printed = await printToFileAsync({ html, margins, ...A4_POINTS });
-  const named = new File(Paths.cache, `${name}.pdf`);
-  if (named.exists) named.delete();
+  const named = outgoingFile(`${name}.pdf`);
   new File(printed.uri).move(named);
   await shareAsync(named.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
 }

@@ -16,7 +16,8 @@ export interface RefreshTokenStore {
 export const refreshTokenStore: RefreshTokenStore = {
   fields: {},
   async read() {
-    const token = await SecureStore.getItemAsync(KEY, OPTIONS);
+    // Android's keystore can lose its key. She must then be able to sign out, or in again.
+    const token = await SecureStore.getItemAsync(KEY, OPTIONS).catch(() => null);
     return token ? { refresh_token: token } : null;
   },
   async save(token) {

@@ -1,5 +1,5 @@
-import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { outgoingFile } from './cached-files';
 
 export interface TextFile {
   name: string;
@@ -9,7 +9,7 @@ export interface TextFile {
 
 /** Hands a file to the system's share sheet, from which it can be saved or sent. */
 export async function saveFile({ name, text, mimeType }: TextFile): Promise<void> {
-  const file = new File(Paths.cache, name);
+  const file = outgoingFile(name);
   file.write(text);
   await shareAsync(file.uri, { mimeType });
 }

@@ -9,8 +9,8 @@ export const DAY_MS = 24 * HOUR_MS;
 
 const clocks = new Map<string, Intl.DateTimeFormat>();
 
-function clockOf(timeZone: string): Intl.DateTimeFormat {
-  const key = timeZone.toLowerCase();
+function clockOf(timeZone?: string): Intl.DateTimeFormat {
+  const key = timeZone?.toLowerCase() ?? '';
   const two = '2-digit';
   const clock =
     clocks.get(key) ??
@@ -35,9 +35,14 @@ export function isTimeZone(name: string): boolean {
   }
 }
 
+/** The zone, or undefined for the device's own where an old phone lacks it, such as `Europe/Kyiv`, and would throw. */
+export function knownZone(timeZone?: string): string | undefined {
+  return timeZone && isTimeZone(timeZone) ? timeZone : undefined;
+}
+
 /** What the clocks of a zone show at an instant. */
 export function wallClockIn(timeZone: string, instant: Date): WallClock {
-  const [month, day, year, hour, minute] = clockOf(timeZone).format(instant).match(/\d+/g) ?? [];
+  const [month, day, year, hour, minute] = clockOf(knownZone(timeZone)).format(instant).match(/\d+/g) ?? [];
   return `${year}-${month}-${day}T${hour}:${minute}`;
 }
 

@@ -107,3 +107,8 @@ describe('typed text', () => {
     expect(calendarDate.safeParse('2027-02-30').success).toBe(false);
   });
 });
+
+it("reads the device's own clock for a zone that it does not know", () => {
+  const own = Intl.DateTimeFormat().resolvedOptions().timeZone;
+  expect(wallClockIn('Europe/Renamed', new Date(0))).toBe(wallClockIn(own, new Date(0)));
+});
