@@ -19,6 +19,8 @@ export interface Context extends Services {
   db: Db;
   /** The clock's time, as it is stored. */
   now(): string;
+  /** The stored time that lies `ms` ahead, or behind if it is negative. */
+  fromNow(ms: number): string;
   /** Runs the work in one transaction, or in the current one. Use only `tx` inside. */
   transaction<T>(work: (tx: Context) => Promise<T>): Promise<T>;
   /** Holds work until the transaction's last step, where each key's runs once; outside one, runs it now. */
@@ -32,6 +34,7 @@ export function createContext(db: Db, services: Services): Context {
     ...services,
     db,
     now: () => services.clock.now().toISOString(),
+    fromNow: (ms) => new Date(services.clock.now().getTime() + ms).toISOString(),
     beforeCommit: (_key, work) => work(),
     afterCommit: (effect) => effect(),
     async transaction(work) {

@@ -52,7 +52,7 @@ async function takeLease(
   const lapsed = sql`limit_counters.resets_at <= ${ctx.now()}`;
   const { used, resetsAt } = await ctx.db
     .insertInto('limitCounters')
-    .values({ counter, used: lease, resetsAt: new Date(ctx.clock.now().getTime() + windowMs).toISOString() })
+    .values({ counter, used: lease, resetsAt: ctx.fromNow(windowMs) })
     .onConflict((conflict) =>
       conflict.column('counter').doUpdateSet({
         used: sql`excluded.used + case when ${lapsed} then 0 else limit_counters.used end`,

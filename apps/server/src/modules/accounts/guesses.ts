@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@community/domain/core';
 import type { Context } from '#platform/context';
 import { refuse } from '#platform/errors';
 import { networkOf, spend, type Limit } from '#platform/limits';
-import { digest, fromNow } from './secrets';
+import { digest } from './secrets';
 
 const FREE_TRIES = 5;
 const FIRST_WAIT_MS = 2000;
@@ -23,7 +23,7 @@ const waitAfter = (tries: number): number =>
 
 /** Counts a try before it is checked, so that parallel guesses gain nothing. */
 async function takeTry(tx: Context, hash: string): Promise<void> {
-  const fresh = { lastTryAt: tx.now(), expiresAt: fromNow(tx, REMEMBERED_MS) };
+  const fresh = { lastTryAt: tx.now(), expiresAt: tx.fromNow(REMEMBERED_MS) };
   const { tries, lastTryAt } = await tx.db
     .insertInto('guesses')
     .values({ hash, tries: 0, ...fresh })

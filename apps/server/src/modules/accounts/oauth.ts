@@ -5,7 +5,7 @@ import { z } from 'zod';
 import type { Context } from '#platform/context';
 import { refuse } from '#platform/errors';
 import { webOrigins } from '#platform/http/origins';
-import { digest, fromNow } from './secrets';
+import { digest } from './secrets';
 import { issueTokens, lockSignIn, openSignIn, rotate, type SignIn, type TokenPair } from './sign-ins';
 
 const CLIENT_ID = 'app';
@@ -42,7 +42,7 @@ function codeModel(ctx: Context): CodeModel {
   return {
     async saveAuthorizationCode(code, client, user) {
       const { redirectUri, codeChallenge = '' } = code;
-      const [hash, expiresAt] = [digest(code.authorizationCode), fromNow(ctx, CODE_LIFE_MS)];
+      const [hash, expiresAt] = [digest(code.authorizationCode), ctx.fromNow(CODE_LIFE_MS)];
       await ctx.db
         .insertInto('authorizationCodes')
         .values({ hash, memberId: user.memberId, redirectUri, codeChallenge, expiresAt })

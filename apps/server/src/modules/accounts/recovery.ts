@@ -6,7 +6,7 @@ import type { Context } from '#platform/context';
 import { refuse } from '#platform/errors';
 import { findAccount, hashPassword, replacePassword } from './accounts';
 import { slowingGuesses, type Guesser } from './guesses';
-import { digest, fromNow, newSecret } from './secrets';
+import { digest, newSecret } from './secrets';
 
 /** Crockford's base 32, which leaves out the letters that look like digits. */
 const ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
@@ -64,7 +64,7 @@ export function issueResetLink(ctx: Context, memberId: string): Promise<string> 
     await tx.db.deleteFrom('resetLinks').where('memberId', '=', memberId).execute();
     await tx.db
       .insertInto('resetLinks')
-      .values({ hash: digest(token), memberId, expiresAt: fromNow(tx, RESET_LINK_LIFE_MS) })
+      .values({ hash: digest(token), memberId, expiresAt: tx.fromNow(RESET_LINK_LIFE_MS) })
       .execute();
     return `${tx.publicUrl()}/api/auth/reset?token=${token}`;
   });

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS, MINUTE_MS } from '@community/domain/core';
 import type { Context } from '#platform/context';
 import { signInRoom } from '#platform/realtime';
-import { digest, fromNow, newSecret } from './secrets';
+import { digest, newSecret } from './secrets';
 
 export const ACCESS_TOKEN_LIFE_MS = 15 * MINUTE_MS;
 /** Each refresh renews it. A donor may not open the app between two donations. */
@@ -26,11 +26,11 @@ export async function issueTokens(ctx: Context, signInId: string): Promise<Token
   const [accessToken, refreshToken] = [newSecret(), newSecret()];
   await ctx.db
     .insertInto('accessTokens')
-    .values({ hash: digest(accessToken), signInId, expiresAt: fromNow(ctx, ACCESS_TOKEN_LIFE_MS) })
+    .values({ hash: digest(accessToken), signInId, expiresAt: ctx.fromNow(ACCESS_TOKEN_LIFE_MS) })
     .execute();
   await ctx.db
     .insertInto('refreshTokens')
-    .values({ hash: digest(refreshToken), signInId, expiresAt: fromNow(ctx, REFRESH_TOKEN_LIFE_MS) })
+    .values({ hash: digest(refreshToken), signInId, expiresAt: ctx.fromNow(REFRESH_TOKEN_LIFE_MS) })
     .execute();
   return { accessToken, refreshToken };
 }
@@ -83,14 +83,14 @@ export async function rotate(
     .where('hash', '=', digest(refreshToken))
     .executeTakeFirstOrThrow();
   if (rotatedAt) {
-    const inGrace = rotatedAt > fromNow(tx, -GRACE_MS);
+    const inGrace = rotatedAt > tx.fromNow(-GRACE_MS);
     if (!inGrace) await endSignIns(tx, memberId, { only: signInId });
     return inGrace;
   }
   // Tokens issued during a grace period retire with this one, so a sign-in never forks.
   await tx.db
     .updateTable('refreshTokens')
-    .set({ rotatedAt: tx.now(), expiresAt: fromNow(tx, ROTATED_KEPT_MS) })
+    .set({ rotatedAt: tx.now(), expiresAt: tx.fromNow(ROTATED_KEPT_MS) })
     .where('signInId', '=', signInId)
     .where('rotatedAt', 'is', null)
     .execute();

@@ -63,6 +63,6 @@ export async function dropAlerts(tx: Context, targetId: string, kinds: AlertKind
 }
 
 export async function dropOldAlerts(ctx: Context): Promise<void> {
-  const oldest = new Date(ctx.clock.now().getTime() - ALERT_LIFE_MS).toISOString();
+  const oldest = ctx.fromNow(-ALERT_LIFE_MS);
   await ctx.db.deleteFrom('alerts').where('createdAt', '<', oldest).execute();
 }

@@ -30,7 +30,7 @@ export async function requestDeletion(ctx: Context, memberId: string): Promise<D
   );
   // Last, so that her app hears this answer before it learns that its sign-in has ended.
   await withdraw(ctx, memberId);
-  const purgeBy = new Date(ctx.clock.now().getTime() + PROMISED_WITHIN_MS).toISOString();
+  const purgeBy = ctx.fromNow(PROMISED_WITHIN_MS);
   return { id: memberId, status: 'deletionRequested', purgeBy };
 }
 
@@ -54,7 +54,7 @@ export async function purgeDue(ctx: Context): Promise<void> {
     .selectFrom('deletions')
     .select('memberId')
     .where('purgedAt', 'is', null)
-    .where('requestedAt', '<=', new Date(ctx.clock.now().getTime() - PURGE_AFTER_MS).toISOString())
+    .where('requestedAt', '<=', ctx.fromNow(-PURGE_AFTER_MS))
     .orderBy('requestedAt')
     .limit(PURGES_PER_SWEEP)
     .execute();

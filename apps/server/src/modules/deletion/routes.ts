@@ -1,18 +1,9 @@
-import { MINUTE_MS } from '@community/domain/core';
 import { deletionReceipt } from '@community/domain/trust';
 import { z } from 'zod';
 import type { Context } from '#platform/context';
 import type { Api } from '#platform/http/api';
-import { spend, type Limit } from '#platform/limits';
 import { requestDeletion } from './deletion';
-
-const EXPORTS: Limit = { name: 'exports', windowMs: 60 * MINUTE_MS, perAccount: 10 };
-
-async function exportMember(ctx: Context, memberId: string): Promise<Record<string, unknown>> {
-  const sections = { exportedAt: ctx.now() };
-  for (const feature of ctx.features) Object.assign(sections, await feature.exportMember?.(ctx, memberId));
-  return sections;
-}
+import { exportMember } from './export';
 
 export function routes(api: Api, ctx: Context): void {
   const config = { access: 'signedIn' } as const;
@@ -25,10 +16,7 @@ export function routes(api: Api, ctx: Context): void {
         response: { 200: z.record(z.string(), z.unknown()) },
       },
     },
-    async (request) => {
-      await spend(ctx, EXPORTS, request);
-      return exportMember(ctx, request.viewer.id);
-    },
+    (request) => exportMember(ctx, request),
   );
   api.post(
     '/me/deletion',

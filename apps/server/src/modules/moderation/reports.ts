@@ -1,16 +1,13 @@
 import { DAY_MS } from '@community/domain/core';
 import { REPORTS_TO_HIDE, type Report, type ReportInput, type ReportTarget } from '@community/domain/trust';
-import type { Selectable } from 'kysely';
 import type { Context } from '#platform/context';
-import type { Tables } from '#platform/database/tables';
 import { found, notFound, refuse } from '#platform/errors';
 import { spend, type Caller, type Limit } from '#platform/limits';
 import { record } from './log';
+import type { Case } from './tables';
 import { reportableOf, tellOwner } from './targets';
 
 const REPORTS: Limit = { name: 'reports', windowMs: DAY_MS, perAccount: 50, perAddress: 1000 };
-
-type Case = Selectable<Tables['reviewCases']>;
 
 /** Finds or makes an item's case and holds it until commit, so that parallel reports are counted in turn. */
 async function lockCase(tx: Context, { targetType, targetId }: ReportTarget, ownerId: string): Promise<Case> {

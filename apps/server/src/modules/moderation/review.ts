@@ -1,22 +1,21 @@
 import { instant, recordId, type Page, type PageQuery } from '@community/domain/core';
 import type { ReviewCase, Verdict } from '@community/domain/trust';
-import { sql, type Selectable } from 'kysely';
+import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { z } from 'zod';
 import { lockMember } from '#modules/members';
 import type { Context } from '#platform/context';
-import type { Tables } from '#platform/database/tables';
 import { found, refuse } from '#platform/errors';
 import { readPage, type Keyed, type Window } from '#platform/paging';
 import { record } from './log';
 import { suspend } from './standing';
+import type { Case } from './tables';
 import { reportableOf, tellOwner } from './targets';
 
 const REPORTS_SHOWN = 5;
 
 const queueKey = z.tuple([z.int32(), instant, recordId]);
 type QueueKey = z.output<typeof queueKey>;
-type Case = Selectable<Tables['reviewCases']>;
 
 /** The item as it was reported, and what has become of it since. */
 async function wordingOf(

@@ -1,5 +1,6 @@
 import type { ModerationEntry, TargetType } from '@community/domain/trust';
-import type { Generated, GeneratedAlways } from 'kysely';
+import type { Generated, GeneratedAlways, Selectable } from 'kysely';
+import type { Tables } from '#platform/database/tables';
 import { sqlMigration } from '#platform/sql-migration';
 
 declare module '#platform/database/tables' {
@@ -37,6 +38,8 @@ declare module '#platform/database/tables' {
     };
   }
 }
+
+export type Case = Selectable<Tables['reviewCases']>;
 
 export const migrations = {
   '0050-moderation': sqlMigration(`
