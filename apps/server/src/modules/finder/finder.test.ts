@@ -6,6 +6,7 @@ import { setStanding } from '#modules/members';
 import { allItems, ok, type Json } from '#testing/client';
 import type { TestMember } from '#testing/server';
 import { serverForFile } from '#testing/suite';
+import { cellOf } from './sphere';
 
 const server = await serverForFile();
 const seeker = await server.member();
@@ -42,7 +43,7 @@ describe('by group and place', () => {
     expect(await groups('forPatient=A%2B')).toEqual(['A+', 'A-', 'O+', 'O-']);
     for (const written of ['AB%2B', 'AB+']) expect(await groups(`bloodGroup=${written}`)).toEqual(['AB+']);
     for (const written of ['O−', 'o-ve', 'O negative'])
-      expect(await groups(`bloodGroup=${written}`)).toEqual(['O-']);
+      for (const filter of ['bloodGroup', 'q']) expect(await groups(`${filter}=${written}`)).toEqual(['O-']);
   });
 
   test('a city matches in any spelling, within its country', async () => {
@@ -246,4 +247,15 @@ test('an account that has read a thousand pages in an hour must wait', async () 
   expect((await reader.get('/search?type=donors')).body.error.code).toBe('rateLimited');
   server.clock.advance({ ms: HOUR_MS });
   await ok(reader.get('/search?type=donors'));
+});
+
+test('a grid cell is forgotten within a day of its last donor leaving', async () => {
+  const [{ city, geo, near }, other] = [newTown(), newTown()];
+  const [staying, leaving] = [await donor({ city, geo }), await donor({ city, geo: other.geo })];
+  await ok(leaving.delete('/me/donor'));
+  server.clock.advance({ days: 30 });
+  await server.sweep();
+  const cells = await server.ctx.db.selectFrom('donorCells').select('spot').execute();
+  expect(cells).not.toContainEqual({ spot: cellOf(other.geo) });
+  expect(await ids(near)).toEqual([staying.id]);
 });

@@ -1,6 +1,7 @@
-import type { Feature } from '#platform/feature';
+import { oncePerSave, type Feature } from '#platform/feature';
 import { dropOldMarks } from './call-marks';
-import { refreshListing } from './listings';
+import { pruneCells } from './cells';
+import { listDonors } from './listings';
 import { routes } from './routes';
 import { donorSearch } from './search';
 import { migrations } from './tables';
@@ -11,11 +12,16 @@ export { cityOf } from './search';
 export { chordOf, onSphere } from './sphere';
 export { codeOf } from './terms';
 
+const refreshListing = oncePerSave('donorListings', (tx, memberId) => listDonors(tx, [memberId]));
+
 export const finderFeature: Feature = {
   migrations,
   routes,
   search: [donorSearch],
-  sweep: dropOldMarks,
+  async sweep(ctx) {
+    await dropOldMarks(ctx);
+    await pruneCells(ctx);
+  },
   onMemberChanged: refreshListing,
   onDonorChanged: refreshListing,
   exportMember: async ({ db }, memberId) => ({

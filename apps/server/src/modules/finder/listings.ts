@@ -1,7 +1,6 @@
 import { sql } from 'kysely';
 import { donorFactsOf, type DonorFacts } from '#modules/donors';
 import type { Context } from '#platform/context';
-import { insertRows } from '#platform/database/bulk';
 import { toStoredCard } from './cards';
 import { cellOf, onSphere } from './sphere';
 import type { Listing } from './tables';
@@ -10,49 +9,75 @@ import { tiesOf } from './ties';
 
 type Source = Background & Pick<Listing, 'cityKey' | 'readyAt' | 'wantsAlerts'> & { facts: DonorFacts };
 
+/** Reads those who may be found, and in the same statement drops the listings of the rest. */
 async function readSources(ctx: Context, memberIds: string[]): Promise<Source[]> {
   const { rows } = await sql<Source>`
-    select donors.city_key, ready_at, alert_requests as wants_alerts, ${donorFactsOf(ctx, 'members.id')} as facts,
-      (select coalesce(json_agg(json_build_object('institute', institute, 'batchYear', batch_year)), '[]')
-        from education where member_id = members.id and on_profile) as education,
-      (select coalesce(json_agg(json_build_object('company', company)), '[]')
-        from work where member_id = members.id and on_profile) as work
-    from donors join members on members.id = donors.member_id
-    where member_id = any (${memberIds}::uuid[]) and listed`.execute(ctx.db);
+    with source as (
+      select member_id, donors.city_key, ready_at, alert_requests as wants_alerts,
+        ${donorFactsOf(ctx, 'members.id')} as facts,
+        (select coalesce(json_agg(json_build_object('institute', institute, 'batchYear', batch_year)), '[]')
+          from education where member_id = members.id and on_profile) as education,
+        (select coalesce(json_agg(json_build_object('company', company)), '[]')
+          from work where member_id = members.id and on_profile) as work
+      from donors join members on members.id = donors.member_id
+      where member_id = any (${memberIds}::uuid[]) and listed
+    ), unlisted as (
+      delete from donor_listings
+      where member_id = any (array(select unnest(${memberIds}::uuid[]) except select member_id from source))
+    )
+    select * from source`.execute(ctx.db);
   return rows;
 }
 
-function toListing({ facts, cityKey, readyAt, wantsAlerts, ...background }: Source): Listing {
+function toListing({
+  facts,
+  cityKey,
+  readyAt,
+  wantsAlerts,
+  ...background
+}: Source): Record<'member_id' | (typeof COLUMNS)[number], unknown> {
   const ties = tiesOf(background).map(({ code }) => code);
   return {
-    memberId: facts.id,
-    bloodGroup: facts.bloodGroup,
+    member_id: facts.id,
+    blood_group: facts.bloodGroup,
     spot: facts.geo ? cellOf(facts.geo) : cityKey,
     point: facts.geo && onSphere(facts.geo),
-    cityKey,
+    city_key: cityKey,
     staleness: -facts.confirmedMonth,
-    readyAt,
-    wantsAlerts,
+    ready_at: readyAt,
+    wants_alerts: wantsAlerts,
     card: toStoredCard(facts),
     ties: ties.join(' '),
     terms: termsOf(facts, background, [...ties, codeOf(facts.geo ? 'city' : 'cityOnly', cityKey)]),
   };
 }
 
-/** Lists those of these members who are donors and may be found. None of them may have a listing yet. */
+const COLUMNS = [
+  'ready_at',
+  'staleness',
+  'wants_alerts',
+  'blood_group',
+  'spot',
+  'city_key',
+  'point',
+  'ties',
+  'card',
+  'terms',
+] as const;
+const OVERWRITE = sql.raw(COLUMNS.map((column) => `${column} = excluded.${column}`).join());
+
+/** Copies these members' listings afresh. A member's row is locked for a change, so two copies never overlap. */
 export async function listDonors(ctx: Context, memberIds: string[]): Promise<void> {
   const listings = (await readSources(ctx, memberIds)).map(toListing);
-  const cells = listings.flatMap(({ spot, point }) => (point ? [{ spot, point }] : []));
-  await insertRows(ctx.db, 'donor_listings', listings);
-  if (cells.length === 0) return;
+  if (listings.length === 0) return;
+  // The update that changes nothing locks a cell that is already there, so that it is not pruned before the commit.
   await sql`
-    insert into donor_cells
-    select * from json_populate_recordset(null::donor_cells, ${JSON.stringify(cells)}) order by spot
-    on conflict do nothing`.execute(ctx.db);
-}
-
-/** Copies a member's listing afresh. Her row is locked, so two of these never overlap. */
-export async function refreshListing(tx: Context, memberId: string): Promise<void> {
-  await tx.db.deleteFrom('donorListings').where('memberId', '=', memberId).execute();
-  await listDonors(tx, [memberId]);
+    with listed as (
+      insert into donor_listings
+      select * from json_populate_recordset(null::donor_listings, ${JSON.stringify(listings)})
+      on conflict (member_id) do update set ${OVERWRITE}
+      returning spot, point
+    )
+    insert into donor_cells select distinct on (spot) * from listed where point is not null order by spot
+    on conflict (spot) do update set point = excluded.point where false`.execute(ctx.db);
 }

@@ -268,3 +268,41 @@ test("a request's list and its alerts equal brute force in members and order", a
   });
   await fc.assert(property, { numRuns: 40 });
 });
+
+test('"I can answer" equals brute force in members and order', async () => {
+  const need = fc.record({
+    bloodGroup: oneOf(...BLOOD_GROUPS),
+    home: city,
+    geo: sometimes(point, 12),
+    neededBy: oneOf(addDays(today, 1), addDays(today, 2)),
+    owner: oneOf(...donors.slice(0, 100)),
+    state: oneOf('fulfilled', 'expired', 'hidden', ...Array<string>(12).fill('open')),
+  });
+  const needs = fc.sample(need, 400).map((traits) => ({ ...traits, id: randomUUID() }));
+  type Need = (typeof needs)[number];
+  const toRow = ({ home, owner, state, ...rest }: Need): object => ({
+    ...{ ...rest, ...home, cityKey: cityKeyOf(home.country, home.city), ownerId: owner.id },
+    ...{ units: 1, place: 'Clinic', timeZone: 'UTC', contactPhone: '', createdAt: server.ctx.now() },
+    expiresAt: state === 'expired' ? server.ctx.now() : `${rest.neededBy}T23:59:59Z`,
+    status: state === 'fulfilled' ? state : 'open',
+    hidden: state === 'hidden',
+  });
+  await insertRows(server.ctx.db, 'requests', needs.map(toRow));
+
+  const property = fc.asyncProperty(oneOf(...donors.slice(0, 100).filter(isEligible)), async (giver) => {
+    const kmTo = ({ geo }: Need): number | null => geo && giver.geo && distanceKm(giver.geo, geo);
+    const metres = (one: Need): number => Math.round((kmTo(one) ?? 1e6) * 1000);
+    const expected = needs
+      .filter(({ state, owner }) => state === 'open' && !owner.hidden && owner !== giver)
+      .filter((one) => gives(giver, one.bloodGroup))
+      .filter((one) =>
+        kmTo(one) === null ? one.home.country === giver.home.country : Number(kmTo(one)) <= 50,
+      )
+      .sort(
+        (a, b) => metres(a) - metres(b) || a.neededBy.localeCompare(b.neededBy) || (a.id < b.id ? -1 : 1),
+      );
+    const listed = await allItems(server.actAs(giver.id), '/requests?view=answerable');
+    expect(listed.map(({ id }) => id)).toEqual(expected.map(({ id }) => id));
+  });
+  await fc.assert(property, { numRuns: 25 });
+});

@@ -1,3 +1,4 @@
+import { parseBloodGroup } from '@community/domain/blood';
 import { distanceKm, HOUR_MS } from '@community/domain/core';
 import {
   donorFilters,
@@ -41,7 +42,16 @@ export function cityOf(
   return atHome ? viewer.cityKey : null;
 }
 
-function criteriaOf(viewer: Viewer, filters: DonorFilters, ownTies: CodedTie[]): Criteria {
+/** "O-" typed into the search box asks for that group, not for the word "o". */
+function withTypedGroup(filters: DonorFilters): DonorFilters {
+  const typed = filters.q && parseBloodGroup(filters.q);
+  return typed && typed === (filters.bloodGroup ?? typed)
+    ? { ...filters, q: null, bloodGroup: typed }
+    : filters;
+}
+
+function criteriaOf(viewer: Viewer, asked: DonorFilters, ownTies: CodedTie[]): Criteria {
+  const filters = withTypedGroup(asked);
   const circle = circleOf(filters);
   const ownCodes = filters.inCommon ? ownTies.map(({ code }) => code) : [];
   return {

@@ -147,12 +147,12 @@ function probe(shape: Shape): RawBuilder<unknown> {
 function lookUp(shape: Shape): RawBuilder<unknown> {
   const inCircle = shape.scope === 'circle';
   // As a condition of its own, the region costs the index a third of what it would inside `rough`.
-  const region = shape.scope === 'anywhere' ? sql`true` : sql`terms @@ ${slot('region')}`;
+  const region = shape.scope === 'anywhere' ? sql`true` : sql`word_starts(terms) @@ ${slot('region')}`;
   const groups = sql.raw(inPool(broadPoolOf(shape.pool)));
   const place = sql`${inCircle ? METRES : sql`${slot('afterMetres')}`}, staleness, member_id`;
   return sql`
     select ${inCircle ? METRES : NO_METRES} as metres, ${columnsOf(shape)}
-    from (select * from donor_listings where terms @@ ${slot('rough')} and ${region} and ${groups} offset 0) candidate
+    from (select * from donor_listings where word_starts(terms) @@ ${slot('rough')} and ${region} and ${groups} offset 0) candidate
     where ${WITHIN[shape.scope]} and ${sql.raw(inPool(shape.pool))} and ${wanted(shape)}
       and (${place}) > (${slot('afterMetres')}, ${slot('afterStaleness')}, ${slot('afterId')})
     order by metres, staleness, member_id limit ${sql.lit(shape.size)}`;

@@ -2,6 +2,7 @@ import { BLOOD_GROUPS, donorGroupsFor, type BloodGroup } from '@community/domain
 import type { CallMark } from '@community/domain/finder';
 import { sqlMigration } from '#platform/sql-migration';
 import type { StoredCard } from './cards';
+import { LONGEST_START } from './terms';
 
 /** All that a search needs of one listed donor, copied from her member, donor, education and work rows. */
 export interface Listing {
@@ -25,7 +26,7 @@ export interface Listing {
 declare module '#platform/database/tables' {
   interface Tables {
     donorListings: Listing;
-    /** Every grid cell that has held a donor. It names nobody, so it is never pruned. */
+    /** The grid cells that hold a donor, or did until lately. */
     donorCells: { spot: string; point: string };
     callMarks: { memberId: string; donorId: string; mark: CallMark; markedAt: string };
   }
@@ -51,9 +52,19 @@ export function broadPoolOf(pool: Pool): (typeof BROAD_POOLS)[number] {
 const indexesFor = (pools: readonly Pool[], definition: string): string =>
   pools.map((pool) => `create index on donor_listings ${definition} where ${inPool(pool)};`).join('\n');
 
+/** Indexing every start of each word makes a typed prefix one look-up. Codes and years, before 'a', stay whole. */
+const WORD_STARTS = `
+  create function word_starts(terms tsvector) returns tsvector immutable parallel safe
+  return array_to_tsvector(array(
+    select left(term, generate_series(
+      case when term < 'a' collate "C" then length(term) else least(3, length(term)) end,
+      case when term < 'a' collate "C" then length(term) else least(${LONGEST_START}, length(term)) end))
+    from unnest(tsvector_to_array(terms)) term))`;
+
 export const migrations = {
   '0012-finder': sqlMigration(`
     create extension if not exists cube;
+    ${WORD_STARTS};
     create table donor_listings (
       member_id uuid primary key references donors on delete cascade,
       ready_at timestamptz,
@@ -70,7 +81,7 @@ export const migrations = {
     ${indexesFor([...BLOOD_GROUPS, 'onlyAB+'], '(spot, staleness, member_id)')}
     ${indexesFor(BROAD_POOLS, '(city_key, staleness, member_id)')}
     ${indexesFor(BROAD_POOLS, '(staleness, member_id)')}
-    ${indexesFor(BROAD_POOLS, 'using gin (terms) with (gin_pending_list_limit = 512)')}
+    ${indexesFor(BROAD_POOLS, 'using gin (word_starts(terms)) with (gin_pending_list_limit = 512)')}
     create table donor_cells (spot text collate "C" primary key, point cube not null);
     create index on donor_cells using gist (point);
     create table call_marks (

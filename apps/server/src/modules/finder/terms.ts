@@ -11,7 +11,8 @@ import { tileOf } from './sphere';
 const FIELDS = { name: 'n', area: 'a', profession: 'p', institute: 'i', workplace: 'w', other: 'o' } as const;
 type Field = keyof typeof FIELDS;
 
-/** Each word's start is stored too: the index looks that up at once, where a prefix would make it scan. */
+/** The index holds every start of a word up to this length, its field's letter included. */
+export const LONGEST_START = 11;
 const STEM_LENGTH = 4;
 /** No listing has this term. */
 const NOBODY = 'x';
@@ -35,7 +36,7 @@ export function codeOf(kind: string, value: string | number): string {
 const stemOf = (word: string): string => [...word].slice(0, STEM_LENGTH).join('');
 
 function wordTerms(field: Field, text: string | null): string[] {
-  return wordsOf(text ?? '').flatMap((word) => [FIELDS[field] + word, FIELDS[field] + stemOf(word)]);
+  return wordsOf(text ?? '').map((word) => FIELDS[field] + word);
 }
 
 /** An institute's words are common, and so is a year; the two together are rare. */
@@ -84,8 +85,7 @@ export const anyCode = (codes: string[]): TermQuery => joined(codes.map(whole), 
 function startingWith(field: Field, word: string): TermQuery {
   const [term, length] = [FIELDS[field] + word, [...word].length];
   if (length === 1) return whole(term);
-  const exact = `'${term}':*`;
-  return { exact, rough: length < STEM_LENGTH ? exact : `'${FIELDS[field]}${stemOf(word)}'` };
+  return { exact: `'${term}':*`, rough: `'${[...term].slice(0, LONGEST_START).join('')}'` };
 }
 
 function inField(field: Field, typed: string): TermQuery {

@@ -1,10 +1,11 @@
 import { DAY_MS, type Page, type PageQuery } from '@community/domain/core';
 import type { MemberSummary } from '@community/domain/members';
 import type { Context } from '#platform/context';
-import { found, refuse } from '#platform/errors';
+import { refuse } from '#platform/errors';
 import { runHooks } from '#platform/feature';
 import { spend, type Caller, type Limit } from '#platform/limits';
 import { pageInTimeOrder } from '#platform/paging';
+import { lockMember } from './changes';
 
 const BLOCKS: Limit = { name: 'blocks', windowMs: DAY_MS, perAccount: 200 };
 
@@ -13,7 +14,8 @@ export function block(ctx: Context, caller: Caller, blockedId: string): Promise<
   if (blockerId === blockedId) throw refuse(400, 'invalid', 'members.blockSelf');
   return ctx.transaction(async (tx) => {
     await spend(tx, BLOCKS, caller);
-    found(await tx.db.selectFrom('members').select('id').where('id', '=', blockedId).executeTakeFirst());
+    // An offer or a post holds its member's lock, so it ends before the block or sees it. One order, so no deadlock.
+    for (const id of [blockerId, blockedId].sort()) await lockMember(tx, id);
     await tx.db
       .insertInto('blocks')
       .values({ blockerId, blockedId, createdAt: tx.now() })

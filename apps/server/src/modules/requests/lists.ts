@@ -16,7 +16,7 @@ const NEWEST_FIRST: TimeOrder = { time: 'requests.createdAt', id: 'requests.id',
 /** Stands in for an unknown distance, so that same-city requests without one come last. */
 const UNMEASURED_KM = 1000;
 
-const nearnessKey = z.tuple([z.number(), calendarDate, recordId]);
+const nearnessKey = z.tuple([z.int32(), calendarDate, recordId]);
 
 /** The alerts' rule from the donor's side: the radius when both have a point, and otherwise the city. */
 function withinReach(cityKey: string, geo: GeoPoint | null): RawBuilder<boolean> {
@@ -34,26 +34,27 @@ async function pageAnswerable(
   const donor = await readDonor(ctx, viewer.id);
   return readPage(page, nearnessKey, async ({ after, offset, limit }) => {
     if (donor?.status !== 'ready') return [];
-    const km = sql<number>`coalesce(${donor.geo ? kmFrom(donor.geo) : null}, ${UNMEASURED_KM}::float8)`;
+    // Whole metres, so that places which are equally far compare as equal.
+    const metres = sql<number>`round(1000 * coalesce(${donor.geo && kmFrom(donor.geo)}, ${UNMEASURED_KM}::float8))::int`;
     const rest = after
       ? open.where(
-          sql<boolean>`(${km}, needed_by, id) > (${after[0]}::float8, ${after[1]}::date, ${after[2]}::uuid)`,
+          sql<boolean>`(${metres}, needed_by, id) > (${after[0]}::int, ${after[1]}::date, ${after[2]}::uuid)`,
         )
       : open;
     const rows = await rest
-      .select(km.as('km'))
+      .select(metres.as('metres'))
       .where('ownerId', '<>', viewer.id)
       .where('bloodGroup', 'in', patientGroupsFor(donor.bloodGroup))
       .where(withinReach(cityKeyOf(donor.country, donor.city), donor.geo))
-      .orderBy('km')
+      .orderBy('metres')
       .orderBy('neededBy')
       .orderBy('id')
       .offset(offset)
       .limit(limit)
       .execute();
-    return rows.map(({ km, ...item }) => ({
+    return rows.map(({ metres, ...item }) => ({
       item,
-      key: [km, item.neededBy, item.id] as z.output<typeof nearnessKey>,
+      key: [metres, item.neededBy, item.id] as z.output<typeof nearnessKey>,
     }));
   });
 }

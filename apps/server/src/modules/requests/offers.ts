@@ -13,7 +13,7 @@ import { confirmDonor, readDonor } from '#modules/donors';
 import { lockMember, notBlocked, summaryOf } from '#modules/members';
 import type { Context } from '#platform/context';
 import type { Tables } from '#platform/database/tables';
-import { notFound, refuse, requireNoProblems } from '#platform/errors';
+import { found, notFound, refuse, requireNoProblems } from '#platform/errors';
 import { spend, type Caller } from '#platform/limits';
 import { pageInTimeOrder } from '#platform/paging';
 import { OFFERS } from './limits';
@@ -25,6 +25,7 @@ import {
   OFFER_COLUMNS,
   readOffer,
   requireOpen,
+  selectRequest,
   stillOpen,
 } from './queries';
 import type { RequestRow } from './tables';
@@ -74,8 +75,10 @@ export function respond(ctx: Context, caller: Caller, id: string, input: OfferIn
   });
 }
 
-/** Removes an offer, and tells the owner if she is still counting on it. */
-async function removeOffer(tx: Context, request: RequestRow, donorId: string): Promise<void> {
+/** Removes an offer, and tells the owner if she is still counting on it. The lock lets a closing finish first. */
+async function removeOffer(tx: Context, id: string, donorId: string): Promise<void> {
+  const request = await selectRequest(tx, id).forNoKeyUpdate().executeTakeFirst();
+  if (!request) return;
   const removed = await tx.db
     .deleteFrom('responses')
     .where('requestId', '=', request.id)
@@ -89,19 +92,18 @@ async function removeOffer(tx: Context, request: RequestRow, donorId: string): P
 
 export function withdraw(ctx: Context, donorId: string, id: string): Promise<void> {
   return ctx.transaction(async (tx) => {
-    const request = await lockRequest(tx, donorId, id);
-    if (!request) throw notFound();
-    await removeOffer(tx, request, donorId);
+    found(await findRequest(tx, donorId, id));
+    await removeOffer(tx, id, donorId);
   });
 }
 
 function answeredBy(tx: Context, donorId: string): SelectQueryBuilder<Tables, 'requests', RequestRow> {
   const ids = tx.db.selectFrom('responses').select('requestId').where('donorId', '=', donorId);
-  return tx.db.selectFrom('requests').selectAll().where('id', 'in', ids);
+  return tx.db.selectFrom('requests').selectAll().where('id', 'in', ids).orderBy('id');
 }
 
 export async function withdrawEverywhere(tx: Context, donorId: string): Promise<void> {
-  for (const request of await answeredBy(tx, donorId).execute()) await removeOffer(tx, request, donorId);
+  for (const request of await answeredBy(tx, donorId).execute()) await removeOffer(tx, request.id, donorId);
 }
 
 /** A block ends the offers that either member has made to the other. */
@@ -111,7 +113,7 @@ export async function withdrawBetween(tx: Context, one: string, other: string): 
     [other, one],
   ] as const) {
     const requests = await answeredBy(tx, donorId).where('ownerId', '=', ownerId).execute();
-    for (const request of requests) await removeOffer(tx, request, donorId);
+    for (const request of requests) await removeOffer(tx, request.id, donorId);
   }
 }
 
@@ -120,7 +122,7 @@ export async function withdrawIfUnsuitable(tx: Context, donorId: string): Promis
   const requests = await answeredBy(tx, donorId).where(isOpen(tx)).execute();
   const donor = requests.length > 0 ? await readDonor(tx, donorId) : null;
   for (const request of requests) {
-    if (donor && !canGive(donor.bloodGroup, request.bloodGroup)) await removeOffer(tx, request, donorId);
+    if (donor && !canGive(donor.bloodGroup, request.bloodGroup)) await removeOffer(tx, request.id, donorId);
   }
 }
 

@@ -102,6 +102,7 @@ function editRequest(ctx: Context, caller: Caller, id: string, edits: Partial<Re
 /** Closing twice in the same way is harmless, so a lost reply can be sent again. */
 function closeOwnRequest(ctx: Context, viewerId: string, id: string, status: Closing): Promise<void> {
   return ctx.transaction(async (tx) => {
+    await lockMember(tx, viewerId);
     const request = requireOwner(await lockRequest(tx, viewerId, id), viewerId);
     if (request.status === status) return;
     requireOpen(tx, request);
