@@ -2,13 +2,16 @@
 // fixed here: a common word is found near the top of the list, and any other word is cheap in the word index.
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { inTimeOrder, type Keyed, type TimeKey, type TimeOrder, type Window } from './paging';
+import { prefixQuery } from './text-search';
 
 /** Rows read from the top, times the root of those wanted. It makes the worst cases of the two ways about equal. */
 const TOP_ROWS = 400;
 
 export interface Matching {
-  /** A `tsquery`, such as `prefixQuery` gives, for the table's `words` column, which has a GIN index. */
+  /** A `tsquery`, such as `prefixQuery` gives, for the table's `words` column. */
   words?: RawBuilder<string | null>;
+  /** The same condition as a GIN index answers it, where that index is not on `words` itself. */
+  indexed?: RawBuilder<boolean>;
   /** A costly condition, such as `visibleTo`. It is asked of as few rows as will fill the page. */
   shown: RawBuilder<boolean>;
 }
@@ -22,11 +25,28 @@ export interface IndexedOrder {
   bound?: RawBuilder<boolean>;
 }
 
+/**
+ * What to match for a text typed, in a table with a GIN index on `word_prefixes(words)` and on an array of filter
+ * columns. It skips through a common word's rows, where an index on `words` first gathers all that have the prefix.
+ * `filters` names that array's columns in order, each with the value that the query asks of it, if any.
+ */
+export function startingWith(
+  typed: string | null | undefined,
+  filters: Record<string, string | null | undefined>,
+): Pick<Matching, 'words' | 'indexed'> {
+  if (!typed) return {};
+  const words = prefixQuery(typed);
+  const starts = sql<boolean>`word_prefixes(words) @@ (select replace(${words}::text, ':*', '')::tsquery)`;
+  const [columns, values] = [Object.keys(filters).map(sql.ref), Object.values(filters).filter(Boolean)];
+  const filed = sql<boolean>`${starts} and array[${sql.join(columns)}] @> ${values}::text[]`;
+  return { words, indexed: values.length > 0 ? filed : starts };
+}
+
 /** The ids of the first `count` matches among the query's rows, and of any that tie with the last, as an array. */
 export function firstMatches<DB, Table extends keyof DB, Row>(
   query: SelectQueryBuilder<DB, Table, Row>,
   { id, keys, direction, bound }: IndexedOrder,
-  { words, shown }: Matching,
+  { words, indexed, shown }: Matching,
   count: number,
 ): RawBuilder<string[]> {
   const name = sql.table(id.slice(0, id.indexOf('.')));
@@ -35,25 +55,34 @@ export function firstMatches<DB, Table extends keyof DB, Row>(
   // A value behind `select` is unknown to the planner, which then favours the index that the query was written for.
   const first = (length: number): RawBuilder<unknown> =>
     sql`${byKeys} fetch first (select ${length}::int) rows with ties`;
-  const wantedOf = (ordered: RawBuilder<unknown>, wanted: RawBuilder<boolean>): RawBuilder<string[]> =>
-    sql`array(select ${sql.ref(id)} from (${ordered}) ${name} where ${wanted} ${first(count)})`;
+  const pick = (
+    ordered: RawBuilder<unknown>,
+    wanted = shown,
+    value: RawBuilder<unknown> = sql.ref(id),
+  ): RawBuilder<string[]> =>
+    sql`array(select ${value} from (${ordered}) ${name} where ${wanted} ${first(count)})`;
 
   const rows = query
     .clearSelect()
     .selectAll()
     .select(keys.map((key, at) => key.as(keyName(at))));
   const inOrder = sql`select * from ${bound ? rows.where(bound) : rows} ${name}`;
-  if (!words) return wantedOf(inOrder, shown);
+  if (!words) return pick(inOrder);
 
   const hasWords = sql<boolean>`words @@ (select ${words})`;
   const top = Math.ceil(TOP_ROWS * Math.sqrt(count));
-  const fromTop = wantedOf(sql`${inOrder} ${first(top)}`, sql`case when ${hasWords} then ${shown} end`);
+  // The row after the top ones is picked as a null, which says that they did not settle the matter.
+  const fromTop = pick(
+    sql`select *, row_number() over () > ${top} as beyond from (${inOrder} ${first(top + 1)}) top ${byKeys}`,
+    sql`case when beyond then true when ${hasWords} then ${shown} end`,
+    sql`case when not beyond then ${sql.ref(id)} end`,
+  );
   // `offset 0` keeps each step apart: find, sort, and only then ask what is shown.
-  const byWord = wantedOf(sql`select * from ${rows.where(hasWords).offset(0)} ${name} ${byKeys} offset 0`, shown);
+  const byWord = pick(
+    sql`select * from ${rows.where(indexed ?? hasWords).offset(0)} ${name} ${byKeys} offset 0`,
+  );
   return sql`(
-    select case when cardinality(ids) >= ${count} then ids
-      when (select 1 from (${inOrder} ${first(top + 1)}) longer offset ${top} limit 1) is null then ids
-      else ${byWord} end
+    select case when array_position(ids, null) is null then ids else ${byWord} end
     from (select ${fromTop} as ids offset 0) early)`;
 }
 

@@ -32,10 +32,16 @@ export const housekeeping: Feature = {
         created_at timestamptz default now(),
         payload bytea
       );
+      -- Every prefix of each word, from two letters up. See startingWith in first-matches.ts.
+      create function word_prefixes(words tsvector) returns tsvector language sql immutable strict cost 1000 as $$
+        select array_to_tsvector(array(
+          select left(word, size)
+          from unnest(tsvector_to_array(words)) word, generate_series(least(2, length(word)), length(word)) size))
+      $$;
     `),
   },
   async sweep(ctx) {
-    const oldest = new Date(ctx.clock.now().getTime() - IDEMPOTENCY_KEY_LIFE_MS).toISOString();
+    const oldest = ctx.fromNow(-IDEMPOTENCY_KEY_LIFE_MS);
     await ctx.db.deleteFrom('idempotencyKeys').where('createdAt', '<', oldest).execute();
     await ctx.db.deleteFrom('limitCounters').where('resetsAt', '<', ctx.now()).execute();
   },

@@ -13,7 +13,7 @@ export function searchWords(...texts: (string | null | undefined)[]): RawBuilder
 export function prefixQuery(typed: string): RawBuilder<string | null> {
   const words = wordsOf(typed).slice(0, MAX_QUERY_WORDS);
   // A word holds only letters, digits, + and #, so quoting it needs no escapes.
-  const query = words.map((word) => `'${word}'${word.length > 1 ? ':*' : ''}`).join(' & ');
+  const query = words.map((word) => `'${word}'${[...word].length > 1 ? ':*' : ''}`).join(' & ');
   return sql`${query || null}::tsquery`;
 }
 

@@ -40,7 +40,7 @@ export function EventFacts({ event }: { event: KeptEvent }): ReactNode {
         trailing={
           geo && (
             <IconButton
-              icon="map-outline"
+              icon="copy-outline"
               label={t('copyPoint')}
               onPress={() => void copyText(pointText(geo))}
             />
@@ -63,8 +63,20 @@ function ContactRow({ event: { contactInfo, country, owner } }: { event: KeptEve
   const [open, setOpen] = useState(false);
   return (
     <>
-      <LinkRow icon="call-outline" tone="success" label={t('contactOrganiser')} detail={contactInfo} onPress={() => setOpen(true)} />
-      <ContactSheet open={open} onClose={() => setOpen(false)} title={owner.displayName} contact={contactInfo} country={country} />
+      <LinkRow
+        icon="call-outline"
+        tone="success"
+        label={t('contactOrganiser')}
+        detail={contactInfo}
+        onPress={() => setOpen(true)}
+      />
+      <ContactSheet
+        open={open}
+        onClose={() => setOpen(false)}
+        title={owner.displayName}
+        contact={contactInfo}
+        country={country}
+      />
     </>
   );
 }

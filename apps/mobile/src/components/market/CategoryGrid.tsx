@@ -42,7 +42,10 @@ export function CategoryGrid({ value: chosen, onChange }: Props): ReactNode {
 const useStyles = makeStyles(({ radius, space }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   cell: {
-    width: '25%',
+    // Four to a row, and fewer where large text needs the room.
+    minWidth: '25%',
+    flexGrow: 1,
+    paddingHorizontal: 2,
     alignItems: 'center',
     gap: space.xs,
     paddingVertical: space.sm,

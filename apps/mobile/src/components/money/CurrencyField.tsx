@@ -1,11 +1,11 @@
-import { CURRENCY_CODES, currencyName } from '@community/domain/money';
+import { CURRENCY_CODES } from '@community/domain/money';
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { SelectField } from '@/components/form/SelectField';
+import { currencyText } from '@/config/money-format';
 import type { FieldProps } from '@/hooks/form/useField';
 
-const OPTIONS = CURRENCY_CODES.map((code) => ({ value: code, label: `${code} · ${currencyName(code)}` }));
-
 export function CurrencyField<In extends FieldValues, Out>(props: FieldProps<In, Out>): ReactNode {
-  return <SelectField {...props} icon="cash-outline" options={OPTIONS} />;
+  const options = CURRENCY_CODES.map((value) => ({ value, label: currencyText(value) }));
+  return <SelectField {...props} icon="cash-outline" options={options} />;
 }

@@ -93,10 +93,33 @@ describe('an event', () => {
     const { owner, guest } = await pair();
     const titles = Array.from({ length: 25 }, (_, at) => `Regatta ${at}`);
     for (const [at, title] of [...titles.entries()].reverse())
-      await ok(send(owner, { title, startAt: inHours(1 + at / 100), geo: at < 23 ? { lat: 0, lng: -179.99 } : null }));
+      await ok(
+        send(owner, {
+          title,
+          startAt: inHours(1 + at / 100),
+          geo: at < 23 ? { lat: 0, lng: -179.99 } : null,
+        }),
+      );
     const path = '/search?type=events&lat=0&lng=179.99&radiusKm=5&q=regatta';
     expect(await titlesAt(guest, path)).toEqual(titles);
-    expect((await ok(guest.get(`${path}&page=2`))).items.map(({ title }: Json) => title)).toEqual(titles.slice(20));
+    expect((await ok(guest.get(`${path}&page=2`))).items.map(({ title }: Json) => title)).toEqual(
+      titles.slice(20),
+    );
+  });
+});
+
+describe('my events', () => {
+  it('begin with the next one, and end with those that are off, latest first', async () => {
+    const { owner } = await pair();
+    const titles = Array.from({ length: 23 }, (_, at) => `Mine ${at}`);
+    for (const [at, title] of titles.entries()) {
+      const { id } = await ok(send(owner, { title, startAt: inHours(1 + at / 100) }));
+      if (at < 5) await ok(owner.patch(`/events/${id}`, { status: 'cancelled' }));
+    }
+    expect(await titlesAt(owner, '/events?view=mine')).toEqual([
+      ...titles.slice(5),
+      ...titles.slice(0, 5).reverse(),
+    ]);
   });
 });
 

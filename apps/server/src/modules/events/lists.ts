@@ -8,11 +8,11 @@ import { visibleTo } from '#modules/members';
 import { cityKeyOf } from '#modules/places';
 import type { Context } from '#platform/context';
 import type { SearchSource } from '#platform/feature';
-import { firstMatches, matchesInTimeOrder, type Matching } from '#platform/first-matches';
-import { pageInTimeOrder, readPage, timeKey, type Keyed, type TimeOrder, type Window } from '#platform/paging';
-import { prefixQuery } from '#platform/text-search';
+import { firstMatches, matchesInTimeOrder, startingWith, type Matching } from '#platform/first-matches';
+import { readPage, timeKey, type Keyed, type TimeOrder, type Window } from '#platform/paging';
 import type { Viewer } from '#platform/viewer';
-import { involves, readableBy, selectSummaries, type SummaryQuery } from './queries';
+import { listMine } from './mine';
+import { selectSummaries, type SummaryQuery } from './queries';
 
 const SOONEST_FIRST: TimeOrder = { time: 'events.startAt', id: 'events.id', direction: 'asc' };
 /** Longer than any chord of the unit sphere, so that events without a point come last. */
@@ -36,21 +36,25 @@ function upcomingFor(
   let events = selectSummaries(ctx, viewer.id)
     .where(sql<boolean>`events.status = 'scheduled' and not events.hidden`)
     .where('endAt', '>', ctx.now());
-  if (city) events = events.where('cityKey', '=', cityKeyOf(country ?? viewer.country, city));
+  const cityKey = city && cityKeyOf(country ?? viewer.country, city);
+  if (cityKey) events = events.where('cityKey', '=', cityKey);
   else if (country) events = events.where('country', '=', country);
-  return { events, matching: { words: q ? prefixQuery(q) : undefined, shown: visibleTo(viewer.id, 'events.ownerId') } };
+  return {
+    events,
+    matching: { ...startingWith(q, { cityKey, country }), shown: visibleTo(viewer.id, 'events.ownerId') },
+  };
 }
 
 export function listEvents(ctx: Context, viewer: Viewer, filters: EventFilters): Promise<Page<EventSummary>> {
-  if (filters.view === 'mine') {
-    const mine = selectSummaries(ctx, viewer.id).where(involves(viewer.id)).where(readableBy(viewer.id));
-    return pageInTimeOrder(mine, { ...SOONEST_FIRST, direction: 'desc' }, filters);
-  }
+  if (filters.view === 'mine') return listMine(ctx, viewer, filters);
   const { events, matching } = upcomingFor(ctx, viewer, filters);
   return readPage(filters, timeKey, (window) => matchesInTimeOrder(events, SOONEST_FIRST, matching, window));
 }
 
-async function findSoonest({ events, matching }: Upcoming, { after, ...rest }: Window<SearchKey>): Promise<Found> {
+async function findSoonest(
+  { events, matching }: Upcoming,
+  { after, ...rest }: Window<SearchKey>,
+): Promise<Found> {
   const window: Window<[string, string]> = { ...rest, after: after && [after[1], after[2]] };
   const rows = await matchesInTimeOrder(events, SOONEST_FIRST, matching, window);
   return rows.map(({ item, key }) => ({ item, key: [0, ...key] }));
@@ -105,7 +109,9 @@ export const eventSearch: SearchSource<SharedFilters, SearchKey, EventItem> = {
   key: searchKey,
   async find(ctx, viewer, filters, window) {
     const [upcoming, circle] = [upcomingFor(ctx, viewer, filters), circleOf(filters)];
-    const rows = await (circle ? findNearest(upcoming, viewer, circle, window) : findSoonest(upcoming, window));
+    const rows = await (circle
+      ? findNearest(upcoming, viewer, circle, window)
+      : findSoonest(upcoming, window));
     return rows.map(({ item, key }) => ({ item: { ...item, type: 'events' }, key }));
   },
 };

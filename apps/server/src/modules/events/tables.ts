@@ -68,7 +68,8 @@ export const migrations = {
     create index on events (country, start_at, id) where status = 'scheduled';
     create index on events using gist (place) where status = 'scheduled';
     create index on events (end_at) where status = 'scheduled';
-    create index on events using gin (words) with (gin_pending_list_limit = 256) where status = 'scheduled';
+    create index on events using gin (word_prefixes(words), (array[city_key, country]))
+      with (gin_pending_list_limit = 256) where status = 'scheduled';
     create table rsvps (
       event_id uuid not null references events on delete cascade,
       user_id uuid not null references members on delete cascade,

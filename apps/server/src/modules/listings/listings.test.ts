@@ -116,10 +116,12 @@ describe('product search', () => {
     }));
     await insertRows(server.ctx.db, 'listings', rows);
     for (const word of ['early', 'scattered', 'late', 'absent']) {
-      const path = `/search?type=products&q=stock+${word}`;
+      const path = `/search?type=products&q=sto+${word}&country=IS&productCategory=furniture`;
       const wanted = rows.filter(({ ownerId, words }) => ownerId === seller.id && words.includes(word));
       expect(await idsAt(buyer, path)).toEqual(wanted.map(({ id }) => id));
-      expect((await ok(buyer.get(`${path}&page=2`))).items).toMatchObject(wanted.slice(20, 40).map(({ id }) => ({ id })));
+      expect((await ok(buyer.get(`${path}&page=2`))).items).toMatchObject(
+        wanted.slice(20, 40).map(({ id }) => ({ id })),
+      );
     }
     expect(await idsAt(buyer, '/search?type=products&q=%25')).toEqual([]);
   });

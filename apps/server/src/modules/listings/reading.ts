@@ -7,30 +7,41 @@ import {
   type ListingSummary,
 } from '@community/domain/listings';
 import { circleOf, sharedFilters } from '@community/domain/search';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 import { summaryOf, visibleTo } from '#modules/members';
 import { cityKeyOf } from '#modules/places';
 import type { Context } from '#platform/context';
 import { found } from '#platform/errors';
 import type { SearchSource } from '#platform/feature';
-import { matchesInTimeOrder } from '#platform/first-matches';
-import { inTimeOrder, readPage, timeKey, type Keyed, type TimeKey, type TimeOrder, type Window } from '#platform/paging';
-import { prefixQuery } from '#platform/text-search';
+import { matchesInTimeOrder, startingWith } from '#platform/first-matches';
+import {
+  inTimeOrder,
+  readPage,
+  timeKey,
+  type Keyed,
+  type TimeKey,
+  type TimeOrder,
+  type Window,
+} from '#platform/paging';
 import type { Viewer } from '#platform/viewer';
 
 const SUMMARY = listingSummary.keyof().options;
 const NEWEST_FIRST: TimeOrder = { time: 'listings.createdAt', id: 'listings.id', direction: 'desc' };
 
 /** A sold listing stays open to whoever has its link; a hidden or removed one, only to its owner. */
+export function readableBy(viewerId: string): RawBuilder<boolean> {
+  return sql`((owner_id = ${viewerId} or (not hidden and status <> 'removed'))
+    and ${visibleTo(viewerId, 'listings.ownerId')})`;
+}
+
 export async function readListing(ctx: Context, viewerId: string, id: string): Promise<ListingDetail> {
   return found(
     await ctx.db
       .selectFrom('listings')
       .select([...SUMMARY, 'description', 'contact', summaryOf('listings.ownerId').as('owner')])
       .where('id', '=', id)
-      .where(visibleTo(viewerId, 'listings.ownerId'))
-      .where((eb) => eb('ownerId', '=', viewerId).or(eb('hidden', '=', false).and('status', '!=', 'removed')))
+      .where(readableBy(viewerId))
       .executeTakeFirst(),
   );
 }
@@ -41,14 +52,16 @@ function findListings(
   { view, category, city, country, q }: ListingFilters & { q?: string | null },
   window: Window<TimeKey>,
 ): Promise<Keyed<ListingSummary, TimeKey>[]> {
+  const cityKey = city && cityKeyOf(country ?? viewer.country, city);
   let query = ctx.db.selectFrom('listings').select(SUMMARY);
   if (category) query = query.where('category', '=', category);
-  if (city) query = query.where('cityKey', '=', cityKeyOf(country ?? viewer.country, city));
+  if (cityKey) query = query.where('cityKey', '=', cityKey);
   else if (country) query = query.where('country', '=', country);
   if (view === 'mine') return inTimeOrder(query.where('ownerId', '=', viewer.id), NEWEST_FIRST, window);
   const forSale = query.where(sql<boolean>`status = 'active' and not hidden`);
+  const typed = startingWith(q, { category, cityKey, country });
   const shown = visibleTo(viewer.id, 'listings.ownerId');
-  return matchesInTimeOrder(forSale, NEWEST_FIRST, { words: q ? prefixQuery(q) : undefined, shown }, window);
+  return matchesInTimeOrder(forSale, NEWEST_FIRST, { ...typed, shown }, window);
 }
 
 export function listListings(

@@ -13,7 +13,7 @@ import { spend, type Limit } from '#platform/limits';
 import { listListings, readListing } from './reading';
 import { changeListing, createListing, deleteListing } from './writing';
 
-const NEW_LISTINGS: Limit = { name: 'listings', windowMs: DAY_MS, perAccount: 100 };
+const NEW_LISTINGS: Limit = { name: 'listings', windowMs: DAY_MS, perAccount: 100, perAddress: 5000 };
 
 export function routes(api: Api, ctx: Context): void {
   const one = { params: idParams, response: { 200: listingDetail } };

@@ -42,6 +42,7 @@ export const migrations = {
     create index on listings (country, created_at, id) where status = 'active';
     create index on listings (city_key, category, created_at, id) where status = 'active';
     create index on listings (country, category, created_at, id) where status = 'active';
-    create index on listings using gin (words) with (gin_pending_list_limit = 256) where status = 'active';
+    create index on listings using gin (word_prefixes(words), (array[category, city_key, country]))
+      with (gin_pending_list_limit = 256) where status = 'active';
   `),
 };

@@ -4,14 +4,15 @@ import {
   type ListingChanges,
   type ListingInput,
 } from '@community/domain/listings';
-import type { RawBuilder } from 'kysely';
+import type { RawBuilder, Selectable } from 'kysely';
 import { attachPhotos } from '#modules/media';
 import { cityKeyOf } from '#modules/places';
 import type { Context } from '#platform/context';
+import type { Tables } from '#platform/database/tables';
 import { found, notYours, requireNoProblems } from '#platform/errors';
 import { searchWords } from '#platform/text-search';
 import type { Viewer } from '#platform/viewer';
-import { readListing } from './reading';
+import { readableBy } from './reading';
 
 interface Derived {
   condition: ReturnType<typeof conditionOf>;
@@ -44,8 +45,15 @@ export async function createListing(
   await attachPhotos(tx, viewer.id, id, listing.photoUrls);
 }
 
-async function requireOwner(ctx: Context, viewerId: string, id: string): Promise<void> {
-  if ((await readListing(ctx, viewerId, id)).ownerId !== viewerId) throw notYours();
+async function lockOwnListing(
+  tx: Context,
+  viewerId: string,
+  id: string,
+): Promise<Selectable<Tables['listings']>> {
+  const readable = tx.db.selectFrom('listings').selectAll().where('id', '=', id).where(readableBy(viewerId));
+  const listing = found(await readable.forUpdate().executeTakeFirst());
+  if (listing.ownerId !== viewerId) throw notYours();
+  return listing;
 }
 
 export function changeListing(
@@ -55,10 +63,7 @@ export function changeListing(
   changes: ListingChanges,
 ): Promise<void> {
   return ctx.transaction(async (tx) => {
-    await requireOwner(tx, viewerId, id);
-    const saved = found(
-      await tx.db.selectFrom('listings').selectAll().where('id', '=', id).forUpdate().executeTakeFirst(),
-    );
+    const saved = await lockOwnListing(tx, viewerId, id);
     await tx.db
       .updateTable('listings')
       .set({ ...changes, ...derive({ ...saved, ...changes }) })
@@ -80,7 +85,7 @@ export async function eraseListing(tx: Context, id: string): Promise<void> {
 
 export function deleteListing(ctx: Context, viewerId: string, id: string): Promise<void> {
   return ctx.transaction(async (tx) => {
-    await requireOwner(tx, viewerId, id);
+    await lockOwnListing(tx, viewerId, id);
     await eraseListing(tx, id);
   });
 }

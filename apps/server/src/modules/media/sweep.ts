@@ -27,7 +27,7 @@ export async function sweep(ctx: Context): Promise<void> {
     .selectFrom('photos')
     .select('id')
     .where('recordId', 'is', null)
-    .where('createdAt', '<', new Date(now - UNUSED_LIFE_MS).toISOString())
+    .where('createdAt', '<', ctx.fromNow(-UNUSED_LIFE_MS))
     .limit(BATCH_SIZE);
   // Asked again of each row, in case a form is saved with it meanwhile.
   await deletePhotos(ctx, (eb) => eb('id', 'in', unused).and('recordId', 'is', null));
