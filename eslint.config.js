@@ -57,15 +57,34 @@ export default defineConfig(
     files: ON_PHONES,
     ignores: TESTS,
     rules: {
-      'no-restricted-globals': ['error', { name: 'crypto', message: 'Use expo-crypto.' }],
       'no-restricted-properties': [
         'error',
-        ...['toSorted', 'formatToParts'].map((property) => notInHermes(undefined, property)),
+        ...['toSorted', 'formatToParts', 'toWellFormed', 'throwIfAborted'].map((property) =>
+          notInHermes(undefined, property),
+        ),
         notInHermes('Object', 'groupBy'),
         notInHermes('Map', 'groupBy'),
-        ...['RelativeTimeFormat', 'DisplayNames', 'ListFormat', 'Segmenter'].map((name) =>
+        notInHermes('Array', 'fromAsync'),
+        notInHermes('Promise', 'withResolvers'),
+        ...['timeout', 'any'].map((name) => notInHermes('AbortSignal', name)),
+        ...['RelativeTimeFormat', 'DisplayNames', 'ListFormat', 'Locale', 'Segmenter'].map((name) =>
           notInHermes('Intl', name),
         ),
+      ],
+    },
+  },
+  {
+    files: ON_PHONES,
+    // The map's canvas runs in a web view, and server.ts asks for the platform first.
+    ignores: [...TESTS, '**/*.web.*', '**/map/canvas/**', '**/config/server.ts'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        { name: 'crypto', message: 'Use expo-crypto.' },
+        ...['window', 'document', 'navigator', 'location', 'localStorage', 'sessionStorage'].map((name) => ({
+          name,
+          message: 'Only browsers have this. Put it in a .web twin in src/platform.',
+        })),
       ],
     },
   },
