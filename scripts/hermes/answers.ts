@@ -10,6 +10,7 @@ import * as members from '@community/domain/members';
 import { describeIssue, type Translate } from '@community/domain/messages';
 import * as money from '@community/domain/money';
 import * as phone from '@community/domain/phone';
+import * as posts from '@community/domain/posts';
 import * as requests from '@community/domain/requests';
 import * as resume from '@community/domain/resume';
 import * as search from '@community/domain/search';
@@ -53,8 +54,7 @@ function askTextRules(ask: Ask): void {
     parseAmount: (typed) => [0, 2, 3].map((decimals) => money.parseAmount(typed, decimals)),
     skills: (typed) => [seekers.skillKey(typed), seekers.findSkills(typed)],
     findLanguages: donors.findLanguages,
-    jobWords: jobs.jobWords,
-    applyLinkOf: jobs.applyLinkOf,
+    contactLinkOf: (typed) => posts.contactLinkOf(typed, 'BD'),
   };
   for (const [name, rule] of Object.entries(rules)) ask(name, TYPED, rule);
 }
