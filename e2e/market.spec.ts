@@ -43,6 +43,16 @@ test('A failed upload keeps the picks, and only it is sent again', async ({ serv
   await page.getByRole('button', { name: 'Post listing' }).click();
   await expect(page.getByText('Photo 1 of 2')).toBeVisible();
   expect(uploads).toBe(3);
+
+  // A browser forgets a pick when it reloads, so the draft must let go of it too.
+  await page.goto('/listings/new');
+  await page.route('**/api/media', (route) => route.abort());
+  await pickPhotos(page, 1);
+  await expect(page.getByText('1 photo was not uploaded')).toBeVisible({ timeout: 20_000 });
+  await page.reload();
+  await page.getByRole('button', { name: 'Retry upload' }).click();
+  await expect(page.getByText('A photo was lost before it was uploaded')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Remove photo 1' })).toBeHidden();
 });
 
 test('A seller makes a listing free, marks it sold and deletes it', async ({ server, openAs }) => {
