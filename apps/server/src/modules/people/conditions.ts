@@ -7,6 +7,7 @@ import { allOf, anyOf, NOBODY, term, type Condition } from './tsquery';
 import type { Spellings } from './vocabulary';
 
 const YEAR = /^(19|20)\d\d$/;
+const LIKELY_SLIPS = 3;
 
 type Known = Map<string, Spellings>;
 /** One way for a typed word to match in a field. */
@@ -25,7 +26,7 @@ export function wordsIn({ q, profession, workplace, institute }: SharedFilters):
   return [...new Set([q, profession, workplace, institute].flatMap((typed) => typedWords(typed ?? '')))];
 }
 
-function matchersFor(known: Known): Record<'whole' | 'start' | 'slip', Matcher> {
+function matchersFor(known: Known): Record<'whole' | 'start' | 'slip' | 'likelySlip', Matcher> {
   const oneOf = (field: string, words: string[] = []): Condition =>
     anyOf(words.map((word) => term(field, word)));
   return {
@@ -37,6 +38,7 @@ function matchersFor(known: Known): Record<'whole' | 'start' | 'slip', Matcher> 
       return completions ? oneOf(field, completions) : `${term(field, word)}:*`;
     },
     slip: (field, word) => oneOf(field, known.get(word)?.corrections),
+    likelySlip: (field, word) => oneOf(field, known.get(word)?.corrections.slice(0, LIKELY_SLIPS)),
   };
 }
 
@@ -64,7 +66,7 @@ export function filterConditions(filters: SharedFilters, known: Known): Conditio
 export function textConditions(typed: string, known: Known): Ways {
   const group = parseBloodGroup(typed);
   if (group) return { asTyped: [term(FIELD.blood, group)], withSlips: [] };
-  const { whole, start, slip } = matchersFor(known);
+  const { whole, start, slip, likelySlip } = matchersFor(known);
   const words = typedWords(typed);
   const year = words.find((word) => YEAR.test(word));
   // With a year in the text, an institute counts only if she left it in that year.
@@ -83,7 +85,12 @@ export function textConditions(typed: string, known: Known): Ways {
   const slipInName = anyOf(
     words.map((slipped) => each((word) => (word === slipped ? slip(FIELD.name, word) : inName(word)))),
   );
-  const forgiving = each((word) => anyOf([startsAny(word), anywhere(slip, word)]));
+  const unknown = words.filter((word) => startsAny(word) === NOBODY);
+  // A word that nobody has must be the slip. Otherwise any may be, and the index is slow over many words.
+  const forgiving =
+    unknown.length > 0
+      ? each((word) => (unknown.includes(word) ? anywhere(slip, word) : startsAny(word)))
+      : each((word) => anyOf([anywhere(whole, word), anywhere(likelySlip, word)]));
   return {
     asTyped: [
       wholeName(each(inName)),

@@ -62,15 +62,18 @@ export async function readBand(
   // As a function, the match is kept from the index. As a subquery, its size is kept from the planner.
   const isMatch = sql`ts_match_vq(terms, ${band.wanted}::tsquery) and ${isLeft}`;
   const isIndexed = sql`terms @@ (select ${band.wanted}::tsquery) and ${isLeft}`;
-  const walk = (where: Sql, rows: number): Sql => sql`(
-    select member_id, terms, ${chord} as chord from people where ${ahead} and ${where}
-    order by ${by} fetch first (${rows}::int) rows with ties) walked`;
+  const everyone = sql`(select member_id, terms, ${chord} as chord from people where ${ahead}) everyone`;
+  const next = (rows: number, from: Sql, where = sql`true`): Sql => sql`(
+    select * from ${from} where ${where} order by ${by} fetch first (${rows}::int) rows with ties) next`;
   const first = (rows: Sql): Promise<Match[]> =>
     runPrepared(ctx.db, sql`${rows} order by chord, id limit ${count}`.compile(ctx.db));
+  const glance = (rows: number): Promise<Match[]> =>
+    first(sql`select member_id as id, chord from ${next(count, next(rows, everyone), isMatch)}`);
 
-  const glanced = await first(
-    sql`select member_id as id, chord from ${walk(sql`true`, sizes.glanced)} where ${isMatch}`,
-  );
+  let glanced = await glance(sizes.glanced);
+  // Two matches hint at how far to look for the rest.
+  if (glanced.length >= 2 && glanced.length < count)
+    glanced = await glance(Math.ceil((2 * sizes.glanced * count) / glanced.length));
   if (glanced.length === count) return glanced;
   const isLarge = sql`(select count(*) = ${sql.lit(sizes.fetched)} from fetched)`;
   return first(sql`
@@ -78,5 +81,5 @@ export async function readBand(
       fetched as (select * from matched limit ${sql.lit(sizes.fetched)})
     select member_id as id, ${chord} as chord from fetched where not ${isLarge} and ${isRest}
     union all
-    select member_id, chord from ${walk(isMatch, count)} where ${isLarge}`);
+    select member_id, chord from ${next(count, everyone, isMatch)} where ${isLarge}`);
 }
