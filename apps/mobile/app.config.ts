@@ -1,12 +1,24 @@
 import type { ExpoConfig } from 'expo/config';
+import english from './src/locales/system/en.json';
 
-const NAME = 'Community Network';
 const APP_ID = 'org.communitynetwork.app';
 const PAGE = { light: '#F3F4F6', dark: '#080808' };
 const RED = '#DC1E1E';
+const LANGUAGES = ['en', 'bn'];
+
+/** Expo's template and the libraries ask for these. The system's pickers need no access to storage. */
+const UNUSED_PERMISSIONS = [
+  'android.permission.ACCESS_WIFI_STATE',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.USE_BIOMETRIC',
+  'android.permission.USE_FINGERPRINT',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+];
 
 const config: ExpoConfig = {
-  name: NAME,
+  name: english.ios.CFBundleDisplayName,
   slug: 'community-network',
   description: 'Find blood donors, classmates, jobs, events and things for sale.',
   version: '0.1.0',
@@ -14,6 +26,7 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  locales: Object.fromEntries(LANGUAGES.map((code) => [code, `./src/locales/system/${code}.json`])),
   ios: { bundleIdentifier: APP_ID, supportsTablet: true },
   android: {
     package: APP_ID,
@@ -24,6 +37,7 @@ const config: ExpoConfig = {
     },
     // The offline cache and drafts belong to one account on one phone.
     allowBackup: false,
+    blockedPermissions: UNUSED_PERMISSIONS,
   },
   web: { output: 'single', favicon: './assets/favicon.png', themeColor: RED },
   plugins: [
@@ -40,7 +54,7 @@ const config: ExpoConfig = {
     [
       'expo-location',
       {
-        locationWhenInUsePermission: `${NAME} uses your location to find donors and requests near you. Your own position is rounded to about 2 km before it leaves this phone.`,
+        locationWhenInUsePermission: english.ios.NSLocationWhenInUseUsageDescription,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
       },
@@ -48,13 +62,14 @@ const config: ExpoConfig = {
     [
       'expo-image-picker',
       {
-        photosPermission: `${NAME} uses the photos you choose for your profile, events and listings.`,
+        photosPermission: english.ios.NSPhotoLibraryUsageDescription,
         cameraPermission: false,
         microphonePermission: false,
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
-    ['expo-localization', { supportedLocales: ['en', 'bn'] }],
+    // Until a right-to-left language is added, a phone set to Arabic or Urdu must not mirror the English screens.
+    ['expo-localization', { supportedLocales: LANGUAGES, supportsRTL: false }],
     'expo-web-browser',
     '@react-native-community/datetimepicker',
   ],

@@ -1,6 +1,5 @@
-const { createHash } = require('node:crypto');
-const { readFileSync } = require('node:fs');
 const { getDefaultConfig } = require('expo/metro-config');
+const { cacheVersion, portable } = require('./metro/cache');
 const { writeIconFont } = require('./metro/icon-font');
 const { withWebChunks } = require('./metro/web-chunks');
 
@@ -18,23 +17,13 @@ const UNUSED = [
   [/@sentry[\\/]react[\\/].*index\.js$/, /router|redux/],
 ];
 
-/** Babel writes these into its output, and Metro's own cache key knows none of them. */
-function cacheVersion() {
-  // A DOM component's output holds its absolute path, so two checkouts cannot share a cache.
-  const hash = createHash('sha1').update(__dirname);
-  for (const file of ['./babel.config.js', './app.config.ts', './metro/paper-mappings.js']) {
-    hash.update(readFileSync(require.resolve(file)));
-  }
-  const publicSettings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
-  return hash.update(JSON.stringify(publicSettings.sort())).digest('hex');
-}
-
 module.exports = async () => {
   const config = getDefaultConfig(__dirname);
   // Development keeps the whole font, so that a new icon shows without a restart.
   const iconFont = process.env.NODE_ENV === 'production' && (await writeIconFont());
 
   config.cacheVersion = cacheVersion();
+  config.cacheStores = config.cacheStores.map(portable);
   config.serializer.customSerializer = withWebChunks(config.serializer.customSerializer);
   // In a browser a module runs when it is first used, which shortens the start.
   config.transformer.getTransformOptions = async (_entries, { platform }) => ({
