@@ -9,7 +9,12 @@ export const tour: Tour = async ({ server, openAs, look }) => {
   const photoUrls: string[] = [];
   for (const colour of ['sienna', 'olive'])
     photoUrls.push((await ok(upload(seller, await plainImage(800, 600, colour).jpeg().toBuffer()))).url);
-  const lessons = { title: 'Maths and physics lessons for the school certificate, at your home', kind: 'service', category: 'services', priceMinor: 0 };
+  const lessons = {
+    title: 'Maths and physics lessons for the school certificate, at your home',
+    kind: 'service',
+    category: 'services',
+    priceMinor: 0,
+  };
   await ok(seller.post('/listings', { ...DESK, ...lessons }));
   await ok(seller.post('/listings', { ...DESK, title: 'Writing desk with two drawers', photoUrls }));
 

@@ -30,7 +30,9 @@ const firstPage = (data: unknown): unknown =>
   isPaged(data) ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) } : data;
 
 const withoutContact = (data: unknown, field?: string): unknown =>
-  JSON.parse(JSON.stringify(data, (name, value) => (name === field || CONTACT_FIELD.test(name) ? undefined : value)));
+  JSON.parse(
+    JSON.stringify(data, (name, value) => (name === field || CONTACT_FIELD.test(name) ? undefined : value)),
+  );
 
 function trim(query: StoredQuery): StoredQuery {
   const page = firstPage(query.state.data);

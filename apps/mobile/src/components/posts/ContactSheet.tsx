@@ -35,7 +35,13 @@ function Ways({ contact, link }: { contact: string; link: string | null }): Reac
   const calls = link?.startsWith('tel:');
   return (
     <Row wrap>
-      <Button grow variant="secondary" icon="copy-outline" label={t('contact.copy')} onPress={() => void copyText(contact)} />
+      <Button
+        grow
+        variant="secondary"
+        icon="copy-outline"
+        label={t('contact.copy')}
+        onPress={() => void copyText(contact)}
+      />
       {!!link && (
         <Button
           grow

@@ -23,7 +23,13 @@ export default function ListingScreen(): ReactNode {
         <Screen
           {...bar}
           actions={mine ? <EditAndDelete id={id} /> : <ReportAction targetType="listing" targetId={id} />}
-          footer={mine ? <SoldButton listing={listing} /> : listing.status === 'active' && <ContactSeller listing={listing} />}
+          footer={
+            mine ? (
+              <SoldButton listing={listing} />
+            ) : (
+              listing.status === 'active' && <ContactSeller listing={listing} />
+            )
+          }
         >
           <QueryState query={query}>{() => <ListingFacts listing={listing} />}</QueryState>
         </Screen>
