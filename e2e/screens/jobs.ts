@@ -6,7 +6,7 @@ import type { Tour } from '../support/tour';
 export const tour: Tour = async ({ server, openAs, look }) => {
   const city = unique('Sonapur');
   const poster = await server.member({ city, displayName: 'Tanvir Ahmed' });
-  const seeker = await server.member({ city, displayName: 'Nusrat Jahan' });
+  const seeker = await server.member({ city, displayName: 'Nusrat Jahan Chowdhury Binte Abdur Rahman' });
   await ok(
     seeker.put('/me/seeker', {
       categories: ['software'],
@@ -22,6 +22,12 @@ export const tour: Tour = async ({ server, openAs, look }) => {
   const page = await openAs(seeker, '/jobs');
   await expect(page.getByRole('button', { name: city })).toBeVisible();
   await look(page, 'tab');
+  await page.getByRole('button', { name: 'Filters' }).click();
+  await page.getByRole('textbox', { name: 'City' }).fill(city);
+  await page.getByRole('textbox', { name: 'Your years of experience' }).fill('2');
+  await look(page, 'filters');
+  await page.getByRole('button', { name: 'Show jobs' }).click();
+  await expect(page.getByRole('button', { name: 'Support engineer' })).toBeHidden();
   await page.getByRole('button', { name: 'Jobs for me' }).click();
   const best = page.getByRole('button', { name: 'Asks 2 years, you have 1' }).first();
   await expect(best).toBeVisible();
@@ -41,4 +47,15 @@ export const tour: Tour = async ({ server, openAs, look }) => {
   await own.goto(`/jobs/${job.id}/edit`);
   await expect(own.getByRole('textbox', { name: 'Job title' })).toHaveValue('Mobile developer');
   await look(own, 'form');
+  await own.getByRole('textbox', { name: 'Job title' }).fill('Senior mobile developer');
+  await own.getByRole('button', { name: 'Save' }).click();
+  await own.getByRole('button', { name: 'Close job' }).click();
+  await expect(own.getByRole('button', { name: 'Reopen job' })).toBeVisible();
+  await own.getByRole('button', { name: 'Back' }).click();
+  await own.getByRole('tab', { name: 'Mine' }).click();
+  await expect(own.getByRole('button', { name: 'Senior mobile developer' })).toContainText('Closed');
+  await look(own, 'mine');
+  await own.getByRole('tab', { name: 'Candidates' }).click();
+  await expect(own.getByRole('button', { name: city })).toBeVisible();
+  await look(own, 'seekers');
 };

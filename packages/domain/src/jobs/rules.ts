@@ -1,5 +1,4 @@
-import { z } from 'zod';
-import { addDays, cleanFigures, type CalendarDate, type Problems } from '../core';
+import { addDays, type CalendarDate, type Problems } from '../core';
 import type { JobInput } from './inputs';
 
 export const MAX_JOB_DAYS = 90;
@@ -35,14 +34,4 @@ export function jobProblems(job: JobInput, days: JobDays): Problems {
     currency: (job.salaryMin ?? job.salaryMax) != null && !job.currency && 'jobs.currencyNeeded',
     expiresAt: expiryProblem(job.expiresAt, days),
   };
-}
-
-/** The address that opens an apply contact: a web page, an email or a call. Anything else is only copied. */
-export function applyLinkOf(contact: string): string | null {
-  if (/^https?:\/\/\S+$/i.test(contact)) return contact;
-  if (/^www\.[^\s@]+$/i.test(contact)) return `https://${contact}`;
-  const email = contact.replace(/^mailto:/i, '');
-  if (z.email().safeParse(email).success) return `mailto:${email}`;
-  const number = cleanFigures(contact).replace(/^tel:|[ ().-]/gi, '');
-  return /^\+?\d{6,15}$/.test(number) ? `tel:${number}` : null;
 }

@@ -16,7 +16,8 @@ h1 { font-size: 26pt; line-height: 1.3; font-weight: 800 }
 .contacts li, .tags li { display: inline-block; max-width: 100%; margin-inline-end: 12pt }
 h2 { margin: 15pt 0 7pt; padding-bottom: 2pt; border-bottom: 0.5pt solid #d4d4d4; font-size: 10pt; font-weight: 800;
   text-transform: uppercase; color: #c81a1a; break-after: avoid }
-article { break-inside: avoid }
+article:not(.long), li { break-inside: avoid }
+.long .line, .long .subtitle { break-after: avoid }
 article + article { margin-top: 10pt }
 .line { display: flex; justify-content: space-between; align-items: baseline; gap: 14pt }
 h3 { font-size: 11pt; font-weight: 700 }
@@ -27,17 +28,26 @@ ul.story { padding-inline-start: 13pt }
 .tags li { margin-block-end: 4pt; margin-inline-end: 4pt; padding: 1.5pt 7pt; border-radius: 4pt; background: #f1f2f4 }
 .level { margin-inline-start: 4pt; font-size: 8.5pt; color: #555 }`;
 
+/** An entry with more characters than this may run over a page's end, where it would leave a gap if kept whole. */
+const LONG_ENTRY = 700;
+const RIGHT_TO_LEFT = /[\u0590-\u07BF]/g;
+
 const escaped = (text: string): string => text.replace(/[&<>"']/g, (sign) => `&#${sign.charCodeAt(0)};`);
+
+/** Among right-to-left words, "C++" would read "++C" without a left-to-right mark after it. */
+const shown = (text: string): string =>
+  escaped(text.match(RIGHT_TO_LEFT) ? text.replace(/[a-z](\+\+|#)/gi, '$&\u200E') : text);
 
 /** The only ways in which text enters the page. A name keeps its own direction without moving its line. */
 const inline = (tag: string, kind: string, text?: string): string =>
-  text ? `<${tag} class="${kind}"><bdi>${escaped(text)}</bdi></${tag}>` : '';
+  text ? `<${tag} class="${kind}"><bdi>${shown(text)}</bdi></${tag}>` : '';
 const prose = (tag: string, text?: string): string =>
-  text ? `<${tag} class="story" dir="auto">${escaped(text)}</${tag}>` : '';
+  text ? `<${tag} class="story" dir="auto">${shown(text)}</${tag}>` : '';
 
 function entryHtml({ title, subtitle, dates, summary, highlights = [] }: CvEntry): string {
-  const bullets = highlights.map((line) => `<li>${escaped(line)}</li>`).join('');
-  return `<article>
+  const bullets = highlights.map((line) => `<li><bdi>${shown(line)}</bdi></li>`).join('');
+  const isLong = [summary, ...highlights].join('').length > LONG_ENTRY;
+  return `<article${isLong ? ' class="long"' : ''}>
 <div class="line">${inline('h3', 'title', title)}${inline('p', 'dates', dates)}</div>
 ${inline('p', 'subtitle', subtitle)}${prose('p', summary)}
 ${bullets && `<ul class="story" dir="auto">${bullets}</ul>`}
@@ -52,10 +62,19 @@ function sectionHtml({ heading, entries, tags }: CvSection): string {
 ${entries.map(entryHtml).join('')}${chips && `<ul class="tags">${chips}</ul>`}</section>`;
 }
 
+/** A CV written mostly in Arabic or Hebrew script runs from the right. A name alone does not turn it. */
+function directionOf({ sections }: Cv): string {
+  const written = sections
+    .flatMap(({ entries }) => entries.flatMap((entry) => Object.values(entry)))
+    .join('');
+  const count = (letters: RegExp): number => written.match(letters)?.length ?? 0;
+  return 2 * count(RIGHT_TO_LEFT) > count(/\p{L}/gu) ? 'rtl' : 'ltr';
+}
+
 /** The CV as a page to print. It has no script or link and fetches nothing; the device's fonts draw every script. */
 export function cvHtml(cv: Cv): string {
   return `<!doctype html>
-<html lang="${escaped(cv.language)}">
+<html lang="${escaped(cv.language)}" dir="${directionOf(cv)}">
 <head><meta charset="utf-8"><title>${escaped(cv.name)}</title><style>${STYLE}</style></head>
 <body>
 <header>${inline('h1', 'name', cv.name)}${inline('p', 'headline', cv.headline)}

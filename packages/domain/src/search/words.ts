@@ -11,12 +11,17 @@ function charactersAndPairs(run: string): string[] {
   );
 }
 
-/** The distinct folded words of a text, in order. `C++` and `C#` stay apart from `C`. */
-export function wordsOf(text: string): string[] {
+/** Every folded word of a text, in order. `C++` and `C#` stay apart from `C`. */
+export function wordsInOrder(text: string): string[] {
   const words = (fold(text).match(WORD) ?? [])
     .flatMap((word) => word.split(UNSPACED))
     .flatMap((part) =>
       UNSPACED.test(part) ? charactersAndPairs(part) : [[...part].slice(0, MAX_WORD_LENGTH).join('')],
     );
-  return [...new Set(words)].filter(Boolean);
+  return words.filter(Boolean);
+}
+
+/** The distinct folded words of a text, in order. */
+export function wordsOf(text: string): string[] {
+  return [...new Set(wordsInOrder(text))];
 }

@@ -1,4 +1,5 @@
 import { fold } from '../core';
+import { wordsOf } from '../search';
 
 /** Well-known skills: the usual name, then other names that people type. */
 // prettier-ignore
@@ -21,6 +22,8 @@ const KNOWN_SKILLS: [name: string, ...aliases: string[]][] = [
   ['Tutoring'], ['Research'], ['Nursing', 'নার্সিং'], ['Patient care'], ['First aid', 'প্রাথমিক চিকিৎসা'],
   ['Phlebotomy'], ['Pharmacy'], ['Driving', 'ড্রাইভিং'], ['Cooking', 'রান্না'], ['Sewing', 'সেলাই'], ['Welding'],
   ['Plumbing'], ['Electrical wiring'], ['Merchandising'], ['Quality control', 'QC'], ['Logistics'], ['Fundraising'],
+  ['Communication', 'Communication skills'], ['Teamwork'], ['Leadership'], ['Problem solving'], ['Time management'],
+  ['English', 'ইংরেজি'],
 ];
 
 /** Spaces, hyphens and dots after a letter tell no skills apart. `+`, `#` and a version's dot do. */
@@ -36,6 +39,25 @@ function spelling(written: string): string {
 const USUAL_NAMES = new Map(
   KNOWN_SKILLS.flatMap((names) => names.map((name) => [spelling(name), names[0]] as const)),
 );
+
+const LONGEST_NAME_WORDS = 3;
+let namesByWords: Map<string, string> | undefined;
+
+/** The usual names of the known skills among a text's words. The longest name wins, so "Node.js" is not also JS. */
+export function knownSkillsIn(words: string[]): string[] {
+  namesByWords ??= new Map([...USUAL_NAMES].map(([key, name]) => [wordsOf(key).join(''), name]));
+  const found = new Set<string>();
+  for (let at = 0; at < words.length; at += 1) {
+    for (let length = LONGEST_NAME_WORDS; length > 0; length -= 1) {
+      const name = namesByWords.get(words.slice(at, at + length).join(''));
+      if (!name) continue;
+      found.add(name);
+      at += length - 1;
+      break;
+    }
+  }
+  return [...found];
+}
 
 export function isKnownSkill(written: string): boolean {
   return USUAL_NAMES.has(spelling(written));

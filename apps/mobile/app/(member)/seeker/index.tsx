@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DeleteSeekerButton, JobRows, VisibilityRows } from '@/components/seeker/own/controls';
+import { DeleteSeekerButton, JobRows, VisibilityRows } from '@/components/seeker/own/SeekerControls';
 import { ForSeekers } from '@/components/seeker/own/ForSeekers';
 import { SectionRows } from '@/components/seeker/own/SectionRows';
 import { SeekerHero } from '@/components/seeker/own/SeekerHero';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SteppedForm } from '@/components/form/SteppedForm';
 import { SwitchField } from '@/components/form/SwitchField';
-import { AvailabilityFields, ExperienceFields, WantedFields } from '@/components/seeker/form/basics';
+import { AvailabilityFields, ExperienceFields, WantedFields } from '@/components/seeker/form/BasicFields';
 import { useMySeeker } from '@/hooks/seeker/useMySeeker';
 import { useFirstPassForm } from '@/hooks/seeker/useSeekerForms';
 

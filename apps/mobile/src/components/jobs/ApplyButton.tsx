@@ -1,4 +1,5 @@
-import { applyLinkOf, type InterestState, type JobDetail } from '@community/domain/jobs';
+import type { InterestState, JobDetail } from '@community/domain/jobs';
+import { contactLinkOf } from '@community/domain/posts';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
@@ -8,11 +9,12 @@ import { RowGroup, SwitchRow } from '@/components/ui/Rows';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useInterest, useSaveInterest } from '@/hooks/jobs/useInterests';
+import { isWholeJob, type KeptJob } from '@/hooks/jobs/useJobs';
 import { copyText } from '@/platform/clipboard';
 import { openLink } from '@/platform/open-link';
 
 /** Opens or copies the job's contact and records an interest. The member sends the application herself. */
-export function ApplyButton({ job }: { job: JobDetail }): ReactNode {
+export function ApplyButton({ job }: { job: KeptJob }): ReactNode {
   const { t } = useTranslation('jobs');
   const [open, setOpen] = useState(false);
   const { data: interest } = useInterest(job.id);
@@ -23,8 +25,13 @@ export function ApplyButton({ job }: { job: JobDetail }): ReactNode {
           {t(interest.shared ? 'interests.shared' : 'apply.saved')}
         </Text>
       )}
-      <Button icon="send-outline" label={t('apply.button')} onPress={() => setOpen(true)} />
-      {open && <ApplySheet job={job} interest={interest} onClose={() => setOpen(false)} />}
+      <Button
+        icon="send-outline"
+        label={t('apply.button')}
+        disabled={!isWholeJob(job)}
+        onPress={() => setOpen(true)}
+      />
+      {open && isWholeJob(job) && <ApplySheet job={job} interest={interest} onClose={() => setOpen(false)} />}
     </Column>
   );
 }
@@ -42,7 +49,7 @@ function ApplySheet({
   const [choice, setChoice] = useState<boolean>();
   const share = choice ?? interest?.shared ?? false;
   const save = useSaveInterest(job.id, onClose);
-  const link = applyLinkOf(job.applyContact);
+  const link = contactLinkOf(job.applyContact, job.country);
   // The contact is used within the tap, as browsers demand, and so does not wait for the server.
   const apply = (address: string | null): void => {
     save.run(share);

@@ -1,10 +1,8 @@
 import type { FittingCandidate } from '@community/domain/jobs';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar } from '@/components/ui/Avatar';
+import { CandidateCard } from '@/components/seeker/CandidateCard';
 import { Button } from '@/components/ui/Button';
-import { ListCard } from '@/components/ui/ListCard';
 import { Pill } from '@/components/ui/Pill';
 import { useInvite } from '@/hooks/jobs/useMatches';
 import { FitPoints } from './FitPoints';
@@ -17,13 +15,11 @@ interface Props {
 
 export function JobCandidateCard({ jobId, candidate, canInvite }: Props): ReactNode {
   const { t } = useTranslation('jobs');
-  const { id, displayName, photoUrl, headline, titles, city, invited, fit } = candidate;
+  const { id, invited, fit } = candidate;
   const invite = useInvite(id);
   return (
-    <ListCard
-      title={displayName}
-      subtitle={[titles[0] ?? headline, city].filter(Boolean).join(' · ')}
-      leading={<Avatar name={displayName} photoUrl={photoUrl} />}
+    <CandidateCard
+      candidate={candidate}
       trailing={invited && <Pill label={t('invite.done')} tone="info" />}
       actions={
         canInvite &&
@@ -39,9 +35,8 @@ export function JobCandidateCard({ jobId, candidate, canInvite }: Props): ReactN
           />
         )
       }
-      onPress={() => router.push(`/seekers/${id}`)}
     >
       <FitPoints fit={fit} forPoster />
-    </ListCard>
+    </CandidateCard>
   );
 }

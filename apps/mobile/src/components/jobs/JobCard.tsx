@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ListCard } from '@/components/ui/ListCard';
 import { Text } from '@/components/ui/Text';
 import { relativeText } from '@/config/format';
+import { useMe } from '@/hooks/session/useMe';
 import { JobStatus } from './JobStatus';
 import { JobTags } from './JobTags';
 import { placeText, salaryText } from './wording';
@@ -19,11 +20,12 @@ interface Props {
 
 export function JobCard({ job, withStatus, actions, children }: Props): ReactNode {
   const { t } = useTranslation('jobs');
+  const abroad = job.country === useMe().country ? undefined : job.country;
   const salary = salaryText(t, job);
   return (
     <ListCard
       title={job.title}
-      subtitle={`${job.company} · ${placeText(t, job)}`}
+      subtitle={`${job.company} · ${placeText(t, job, abroad)}`}
       icon="briefcase-outline"
       tone="info"
       trailing={withStatus && <JobStatus {...job} />}

@@ -1,4 +1,4 @@
-import type { JobDetail } from '@community/domain/jobs';
+import { countryName } from '@community/domain/places';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,13 +10,14 @@ import { LinkRow, RowGroup, ValueRow } from '@/components/ui/Rows';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { dateText } from '@/config/format';
+import type { KeptJob } from '@/hooks/jobs/useJobs';
 import { JobStatus } from './JobStatus';
 import { JobTags } from './JobTags';
 import { placeText, salaryText } from './wording';
 
 /** A whole job. Children go between its heading and its details. */
-export function JobFacts({ job, children }: { job: JobDetail; children?: ReactNode }): ReactNode {
-  const { t } = useTranslation('jobs');
+export function JobFacts({ job, children }: { job: KeptJob; children?: ReactNode }): ReactNode {
+  const { t, i18n } = useTranslation('jobs');
   const salary = salaryText(t, job);
   return (
     <>
@@ -40,7 +41,11 @@ export function JobFacts({ job, children }: { job: JobDetail; children?: ReactNo
       {job.status !== 'open' && <Note tone="neutral">{t('detail.notOpen')}</Note>}
       {children}
       <RowGroup>
-        <ValueRow icon="location-outline" label={t('detail.place')} value={placeText(t, job)} />
+        <ValueRow
+          icon="location-outline"
+          label={t('detail.place')}
+          value={placeText(t, job, countryName(job.country, i18n.language))}
+        />
         <ValueRow icon="calendar-outline" label={t('form.expiresAt')} value={dateText(job.expiresAt)} />
         <LinkRow
           icon="person-outline"

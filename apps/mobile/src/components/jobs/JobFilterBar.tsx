@@ -1,14 +1,19 @@
 import type { JobType } from '@community/domain/job-kinds';
-import type { JobFilters } from '@community/domain/jobs';
-import { useState, type ReactNode } from 'react';
+import { jobFilters, type JobFilters } from '@community/domain/jobs';
+import { countryName } from '@community/domain/places';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipRow } from '@/components/ui/Chip';
+import { FilterBar } from '@/components/filters/FilterBar';
+import { FilterFormSheet } from '@/components/form/FilterFormSheet';
+import { SelectField } from '@/components/form/SelectField';
+import { TextField } from '@/components/form/TextField';
+import { CityField } from '@/components/places/CityField';
+import { CountryField } from '@/components/places/CountryField';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
-import { IconButton } from '@/components/ui/IconButton';
-import { Column, Row } from '@/components/ui/Layout';
-import { SearchBox } from '@/components/ui/SearchBox';
-import { JobFilterSheet } from './JobFilterSheet';
-import { typeOptions } from './wording';
+import { useFilterForm } from '@/hooks/finder/useFilterForm';
+import { categoryOptions, typeOptions } from './wording';
+
+const sheetFilters = jobFilters.pick({ jobCategory: true, country: true, city: true, experience: true });
 
 interface Props {
   filters: JobFilters;
@@ -16,32 +21,28 @@ interface Props {
 }
 
 export function JobFilterBar({ filters, onChange }: Props): ReactNode {
-  const { t } = useTranslation('jobs');
-  const [open, setOpen] = useState(false);
+  const { t, i18n } = useTranslation('jobs');
   const { q, jobType, jobCategory, city, country, experience } = filters;
-  const chosen = [
-    { label: jobCategory && t(`category.${jobCategory}`), cleared: { jobCategory: null } },
-    { label: city ?? country, cleared: { city: null, country: null } },
-    { label: experience != null && t('filters.years', { count: experience }), cleared: { experience: null } },
-  ].flatMap(({ label, cleared }) => (label ? [{ label, cleared }] : []));
+  const labels = {
+    jobCategory: jobCategory && t(`category.${jobCategory}`),
+    country: country && countryName(country, i18n.language),
+    city,
+    experience: experience != null && t('filters.years', { count: experience }),
+  };
   return (
-    <Column gap="xs">
-      <Row>
-        <Column grow>
-          <SearchBox
-            label={t('tab.search')}
-            placeholder={t('tab.searchHint')}
-            value={q ?? ''}
-            onChange={(text) => onChange({ q: text })}
-          />
-        </Column>
-        <IconButton
-          icon="options-outline"
-          label={t('filters.title')}
-          badge={chosen.length}
-          onPress={() => setOpen(true)}
-        />
-      </Row>
+    <FilterBar
+      search={{
+        label: t('tab.search'),
+        placeholder: t('tab.searchHint'),
+        value: q ?? '',
+        onChange: (text) => onChange({ q: text }),
+      }}
+      filters={Object.entries(labels).map(([name, label]) => ({
+        label,
+        onRemove: () => onChange({ [name]: null }),
+      }))}
+      renderSheet={(close) => <JobFilterSheet filters={filters} onChange={onChange} onClose={close} />}
+    >
       <ChoiceChips<JobType | 'any'>
         scroll
         label={t('form.type')}
@@ -49,14 +50,31 @@ export function JobFilterBar({ filters, onChange }: Props): ReactNode {
         value={jobType ?? 'any'}
         onChange={(type) => onChange({ jobType: type === 'any' ? null : type })}
       />
-      {chosen.length > 0 && (
-        <ChipRow>
-          {chosen.map(({ label, cleared }) => (
-            <Chip key={label} label={label} selected onRemove={() => onChange(cleared)} />
-          ))}
-        </ChipRow>
-      )}
-      {open && <JobFilterSheet filters={filters} onChange={onChange} onClose={() => setOpen(false)} />}
-    </Column>
+    </FilterBar>
+  );
+}
+
+function JobFilterSheet({ filters, onChange, onClose }: Props & { onClose: () => void }): ReactNode {
+  const { t } = useTranslation(['jobs', 'common']);
+  const form = useFilterForm(sheetFilters, { ...filters, experience: String(filters.experience ?? '') });
+  return (
+    <FilterFormSheet
+      form={form}
+      title={t('common:filters')}
+      applyLabel={t('filters.show')}
+      onApply={onChange}
+      onClose={onClose}
+    >
+      <SelectField name="jobCategory" label={t('form.category')} options={categoryOptions(t)} optional />
+      <CountryField optional />
+      <CityField optional />
+      <TextField
+        name="experience"
+        label={t('filters.experience')}
+        hint={t('filters.experienceHint')}
+        keypad="number"
+        optional
+      />
+    </FilterFormSheet>
   );
 }

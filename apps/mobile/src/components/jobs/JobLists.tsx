@@ -11,7 +11,28 @@ import { useJobs } from '@/hooks/jobs/useJobs';
 import { JobCard } from './JobCard';
 import { JobFilterBar } from './JobFilterBar';
 
-const postJob = (): void => router.push('/jobs/new');
+const SHORTCUTS = {
+  forMe: { icon: 'sparkles-outline', href: '/jobs/for-me' },
+  interests: { icon: 'bookmark-outline', href: '/jobs/interests' },
+} as const;
+
+function PostJobAnd({ shortcut }: { shortcut: keyof typeof SHORTCUTS }): ReactNode {
+  const { t } = useTranslation('jobs');
+  const { icon, href } = SHORTCUTS[shortcut];
+  return (
+    <Row wrap>
+      <Button grow small icon="add" label={t('tab.post')} onPress={() => router.push('/jobs/new')} />
+      <Button
+        grow
+        small
+        variant="secondary"
+        icon={icon}
+        label={t(`${shortcut}.title`)}
+        onPress={() => router.push(href)}
+      />
+    </Row>
+  );
+}
 
 export function OpenJobList(): ReactNode {
   const { t } = useTranslation('jobs');
@@ -31,17 +52,7 @@ export function OpenJobList(): ReactNode {
               onPress={() => router.push('/seeker')}
             />
           </RowGroup>
-          <Row>
-            <Button grow small icon="add" label={t('tab.post')} onPress={postJob} />
-            <Button
-              grow
-              small
-              variant="secondary"
-              icon="sparkles-outline"
-              label={t('forMe.title')}
-              onPress={() => router.push('/jobs/for-me')}
-            />
-          </Row>
+          <PostJobAnd shortcut="forMe" />
           <JobFilterBar
             filters={filters}
             onChange={(changes) => setFilters((before) => ({ ...before, ...changes }))}
@@ -71,19 +82,7 @@ export function MyJobList(): ReactNode {
   return (
     <PagedList
       list={useJobs({ mine: true })}
-      header={
-        <Row>
-          <Button grow small icon="add" label={t('tab.post')} onPress={postJob} />
-          <Button
-            grow
-            small
-            variant="secondary"
-            icon="bookmark-outline"
-            label={t('interests.title')}
-            onPress={() => router.push('/jobs/interests')}
-          />
-        </Row>
-      }
+      header={<PostJobAnd shortcut="interests" />}
       renderItem={(job) => <JobCard job={job} withStatus />}
       empty={<Empty icon="briefcase-outline" title={t('tab.noneMine')} message={t('tab.noneDetail')} />}
     />

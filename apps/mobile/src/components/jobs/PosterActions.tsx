@@ -1,4 +1,4 @@
-import type { JobDetail } from '@community/domain/jobs';
+import type { JobSummary } from '@community/domain/jobs';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,24 +6,26 @@ import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Layout';
+import { Note } from '@/components/ui/Note';
 import { WideButton } from '@/components/ui/WideButton';
 import { useInterest } from '@/hooks/jobs/useInterests';
 import { usePosterActions } from '@/hooks/jobs/usePosterActions';
 
-export function PosterActions({ job }: { job: JobDetail }): ReactNode {
+export function PosterActions({ job }: { job: JobSummary }): ReactNode {
   const { t } = useTranslation('jobs');
   const { toggle, remove } = usePosterActions(job);
   const [asking, setAsking] = useState(false);
   const count = useInterest(job.id).data?.count;
   return (
     <>
+      {job.status === 'expired' && <Note tone="info">{t('owner.expired')}</Note>}
       <WideButton
         icon="people-outline"
         label={t('candidates.title')}
         detail={count ? t('candidates.interested', { count }) : t('candidates.intro')}
         onPress={() => router.push(`/jobs/${job.id}/candidates`)}
       />
-      <Row>
+      <Row wrap>
         <Button
           grow
           small

@@ -18,8 +18,14 @@ export function salaryText(
   return high ? t('salary.upTo', { amount: high }) : undefined;
 }
 
-export function placeText(t: T, { city, remote }: Pick<JobSummary, 'city' | 'remote'>): string {
-  return [city, remote && t('type.remote')].filter(Boolean).join(' · ');
+export function placeText(
+  t: T,
+  { city, remote }: Pick<JobSummary, 'city' | 'remote'>,
+  country?: string,
+): string {
+  return [city && country ? `${city}, ${country}` : city, remote && t('type.remote')]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 export function yearsText(t: T, count: number): string {

@@ -14,12 +14,14 @@ const SHOWN_SKILLS = 5;
 
 interface Props {
   candidate: Candidate;
+  trailing?: ReactNode;
   /** Buttons, below the pressable part. */
   actions?: ReactNode;
+  /** Shown in place of her skills. */
   children?: ReactNode;
 }
 
-export function CandidateCard({ candidate, actions, children }: Props): ReactNode {
+export function CandidateCard({ candidate, children, ...slots }: Props): ReactNode {
   const { t } = useTranslation('seeker');
   const { id, displayName, photoUrl, titles, headline, city, skills } = candidate;
   const footer = (
@@ -34,20 +36,20 @@ export function CandidateCard({ candidate, actions, children }: Props): ReactNod
       subtitle={[titles[0] ?? headline, city].filter(Boolean).join(' · ')}
       leading={<Avatar name={displayName} photoUrl={photoUrl} />}
       footer={footer}
-      actions={actions}
+      {...slots}
       onPress={() => router.push(`/seekers/${id}`)}
     >
-      {skills.length > 0 && (
-        <Row wrap gap="xs">
-          {skills.slice(0, SHOWN_SKILLS).map((skill) => (
-            <Tag key={skill} label={skill} />
-          ))}
-          {skills.length > SHOWN_SKILLS && (
-            <Tag label={t('moreSkills', { more: skills.length - SHOWN_SKILLS })} />
-          )}
-        </Row>
-      )}
-      {children}
+      {children ??
+        (skills.length > 0 && (
+          <Row wrap gap="xs">
+            {skills.slice(0, SHOWN_SKILLS).map((skill) => (
+              <Tag key={skill} label={skill} />
+            ))}
+            {skills.length > SHOWN_SKILLS && (
+              <Tag label={t('moreSkills', { more: skills.length - SHOWN_SKILLS })} />
+            )}
+          </Row>
+        ))}
     </ListCard>
   );
 }

@@ -2,93 +2,72 @@ import { countryName } from '@community/domain/places';
 import type { CandidateFilters } from '@community/domain/seekers';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FilterBar } from '@/components/filters/FilterBar';
 import { PagedList } from '@/components/list/PagedList';
-import { Chip, ChipRow } from '@/components/ui/Chip';
-import { Column } from '@/components/ui/Layout';
-import { SearchBox } from '@/components/ui/SearchBox';
 import { Empty } from '@/components/ui/States';
-import { useLanguage } from '@/config/i18n';
 import { useCandidates } from '@/hooks/seeker/useSeekers';
 import { CandidateCard } from './CandidateCard';
 import { CandidateFilterSheet } from './CandidateFilterSheet';
 
-/** The visible seekers, with search and filters. It fills the screen, and `header` scrolls with it. */
-export function CandidateList({ header }: { header?: ReactNode }): ReactNode {
-  const { t } = useTranslation(['seeker', 'common']);
+/** The visible seekers, with search and filters. It fills the screen. */
+export function CandidateList(): ReactNode {
+  const { t } = useTranslation('seeker');
   const [filters, setFilters] = useState<CandidateFilters>({});
-  const [editing, setEditing] = useState(false);
-  const list = useCandidates(filters);
   const change = (changes: CandidateFilters): void => setFilters((held) => ({ ...held, ...changes }));
   const narrowed = Object.values(filters).some((value) => String(value ?? '') !== '');
-  const controls = (
-    <Column>
-      {header}
-      <SearchBox
-        value={filters.q ?? ''}
-        onChange={(q) => change({ q })}
-        label={t('find.search')}
-        placeholder={t('find.placeholder')}
-      />
-      <ChipRow>
-        <Chip icon="options-outline" label={t('common:filters')} onPress={() => setEditing(true)} />
-        <FiltersInUse filters={filters} change={change} />
-      </ChipRow>
-    </Column>
-  );
-  const empty = (
-    <Empty
-      icon="people-outline"
-      title={t('find.none')}
-      message={t(narrowed ? 'find.widen' : 'find.noneYet')}
-      action={narrowed ? { label: t('find.clear'), onPress: () => setFilters({}) } : undefined}
-    />
-  );
   return (
-    <>
-      <PagedList
-        list={list}
-        header={controls}
-        empty={empty}
-        renderItem={(one) => <CandidateCard candidate={one} />}
-      />
-      {editing && (
-        <CandidateFilterSheet filters={filters} onApply={setFilters} onClose={() => setEditing(false)} />
-      )}
-    </>
+    <PagedList
+      list={useCandidates(filters)}
+      header={<CandidateFilterBar filters={filters} change={change} />}
+      renderItem={(one) => <CandidateCard candidate={one} />}
+      empty={
+        <Empty
+          icon="people-outline"
+          title={t('find.none')}
+          message={t(narrowed ? 'find.widen' : 'find.noneYet')}
+          action={narrowed ? { label: t('find.clear'), onPress: () => setFilters({}) } : undefined}
+        />
+      }
+    />
   );
 }
 
-function FiltersInUse({
-  filters,
-  change,
-}: {
+interface Filtering {
   filters: CandidateFilters;
   change: (changes: CandidateFilters) => void;
-}): ReactNode {
-  const { t } = useTranslation(['seeker', 'jobs']);
-  const { language } = useLanguage();
+}
+
+function CandidateFilterBar({ filters, change }: Filtering): ReactNode {
+  const { t, i18n } = useTranslation(['seeker', 'jobs']);
   const { skill = [], jobCategory, jobType, experience, availability, country, city, institute } = filters;
   const labels = {
     jobCategory: jobCategory && t(`jobs:category.${jobCategory}`),
     jobType: jobType && t(`jobs:type.${jobType}`),
     experience: experience != null && t('find.atLeast', { years: experience }),
     availability: availability && t(`availability.${availability}`),
-    country: country && countryName(country, language),
+    country: country && countryName(country, i18n.language),
     city,
     institute,
   };
   return (
-    <>
-      {skill.map((name) => (
-        <Chip
-          key={name}
-          label={name}
-          onRemove={() => change({ skill: skill.filter((other) => other !== name) })}
-        />
-      ))}
-      {Object.entries(labels).map(([name, label]) =>
-        label ? <Chip key={name} label={label} onRemove={() => change({ [name]: null })} /> : null,
-      )}
-    </>
+    <FilterBar
+      search={{
+        label: t('find.search'),
+        placeholder: t('find.placeholder'),
+        value: filters.q ?? '',
+        onChange: (q) => change({ q }),
+      }}
+      filters={[
+        ...skill.map((label) => ({
+          label,
+          onRemove: () => change({ skill: skill.filter((other) => other !== label) }),
+        })),
+        ...Object.entries(labels).map(([name, label]) => ({
+          label,
+          onRemove: () => change({ [name]: null }),
+        })),
+      ]}
+      renderSheet={(close) => <CandidateFilterSheet filters={filters} onApply={change} onClose={close} />}
+    />
   );
 }

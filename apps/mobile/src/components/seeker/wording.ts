@@ -1,4 +1,5 @@
 import { AVAILABILITIES, type Candidate, type OwnSeeker } from '@community/domain/seekers';
+import dayjs from 'dayjs';
 import type { Option } from '@/components/ui/Chip';
 import { dateText } from '@/config/format';
 import { i18n } from '@/config/i18n';
@@ -7,12 +8,19 @@ import { moneyText } from '@/config/money-format';
 export const availabilityOptions = (): Option<string>[] =>
   AVAILABILITIES.map((value) => ({ value, label: i18n.t(`seeker:availability.${value}`) }));
 
-export function availabilityText(
-  seeker: Pick<Candidate, 'availability' | 'availableFrom' | 'noticeWeeks'>,
-): string {
-  if (seeker.availableFrom) return i18n.t('seeker:availableOn', { date: dateText(seeker.availableFrom) });
+export type Availability = Pick<Candidate, 'availability' | 'availableFrom' | 'noticeWeeks'>;
+
+/** Someone whose first day has come is available now. */
+export function availabilityToday({ availability, availableFrom }: Availability): Candidate['availability'] {
+  return availableFrom && !dayjs().isBefore(availableFrom, 'day') ? 'now' : availability;
+}
+
+export function availabilityText(seeker: Availability): string {
+  const availability = availabilityToday(seeker);
+  if (availability === 'fromDate' && seeker.availableFrom)
+    return i18n.t('seeker:availableOn', { date: dateText(seeker.availableFrom) });
   if (seeker.noticeWeeks) return i18n.t('seeker:noticeOf', { count: seeker.noticeWeeks });
-  return i18n.t(`seeker:availability.${seeker.availability}`);
+  return i18n.t(`seeker:availability.${availability}`);
 }
 
 export function experienceText(years: number): string {

@@ -62,6 +62,17 @@ export async function dropAlerts(tx: Context, targetId: string, kinds: AlertKind
   await tx.db.deleteFrom('alerts').where('targetId', '=', targetId).where('kind', 'in', kinds).execute();
 }
 
+/** Takes back what one member caused: in every inbox, or only in one member's or about one record. */
+export async function dropAlertsFrom(
+  tx: Context,
+  which: { actorId: string; kind: AlertKind; memberId?: string; targetId?: string },
+): Promise<void> {
+  await tx.db
+    .deleteFrom('alerts')
+    .where((eb) => eb.and(which))
+    .execute();
+}
+
 export async function dropOldAlerts(ctx: Context): Promise<void> {
   const oldest = ctx.fromNow(-ALERT_LIFE_MS);
   await ctx.db.deleteFrom('alerts').where('createdAt', '<', oldest).execute();

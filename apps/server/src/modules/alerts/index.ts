@@ -4,7 +4,7 @@ import { routes } from './routes';
 import { deliverAlerts } from './sending';
 import { migrations } from './tables';
 
-export { dropAlerts, markSeen } from './inbox';
+export { dropAlerts, dropAlertsFrom, markSeen } from './inbox';
 export { muteAlerts, recallAlerts, sendAlerts } from './sending';
 
 export const alertsFeature: Feature = {

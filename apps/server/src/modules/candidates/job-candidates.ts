@@ -1,94 +1,96 @@
 import type { Page, PageQuery } from '@community/domain/core';
 import {
   fitterFor,
-  isMatch,
-  jobWords,
+  idealSeeker,
+  scoreOf,
+  skillPhrasesIn,
+  titlePhrasesIn,
   type CandidateView,
   type FittingCandidate,
-  type JobDetail,
   type JobToFit,
+  type SeekerFacts,
 } from '@community/domain/jobs';
-import { skillKey, type Candidate } from '@community/domain/seekers';
-import { sql, type RawBuilder } from 'kysely';
+import type { Candidate } from '@community/domain/seekers';
+import { sql, type AliasedRawBuilder } from 'kysely';
 import { readOwnJob } from '#modules/jobs';
 import { cityKeyOf } from '#modules/places';
 import { candidatesFor, sharedCandidatesFor } from '#modules/seekers';
 import type { Context } from '#platform/context';
 import { pageInTimeOrder } from '#platform/paging';
+import { tagsFrom } from '#platform/tags';
+import type { IndexSource, LiveIndex } from './live-index';
 import { pageByFit } from './ranking';
 
-const NEWEST_OF_EACH = 75;
-const MAX_SKILL_PHRASES = 600;
+export const SEEKERS_LOOKING: IndexSource = {
+  signal: 'seekerChanged',
+  rows: sql`
+    select member_id as id, created_at, to_json(traits) as traits, json_build_object(
+      'categories', categories, 'types', types, 'remote', remote, 'experienceYears', experience_years)::text as facts
+    from seekers where visible and availability <> 'notLooking'`,
+};
 
-type Job = JobDetail & JobToFit;
 type Row = Candidate & { cityKeys: string[]; invited: boolean };
 
-/** Any word of the job, or pair of words, may be a skill. */
-function skillTags({ words }: Job): string[] {
-  const phrases = [...words].flatMap((word, at, all) => [word, all.slice(at, at + 2).join(' ')]);
-  return phrases.slice(0, MAX_SKILL_PHRASES).map((phrase) => `skill:${skillKey(phrase)}`);
+const invitedTo = (jobId: string): AliasedRawBuilder<boolean, 'invited'> =>
+  sql<boolean>`exists (
+    select from job_invites where job_id = ${jobId} and job_invites.member_id = seekers.member_id)`.as(
+    'invited',
+  );
+
+function listSharers(ctx: Context, job: JobToFit, query: PageQuery): Promise<Page<Row>> {
+  const sharers = sharedCandidatesFor(ctx, job.ownerId)
+    .innerJoin('jobInterests', 'jobInterests.memberId', 'seekers.memberId')
+    .select(['seekers.cityKeys', invitedTo(job.id)])
+    .where('jobInterests.jobId', '=', job.id)
+    .where('jobInterests.shared', '=', true);
+  return pageInTimeOrder(
+    sharers,
+    { time: 'jobInterests.createdAt', id: 'jobInterests.memberId', direction: 'desc' },
+    query,
+  );
 }
 
-/** The ids worth scoring: the newest seekers of the job's category or with its skills, in its city or anywhere. */
-function shortlist(job: Job): RawBuilder<string> {
-  const inCategory = sql`tags @> ${[`category:${job.category}`]}::text[]`;
-  const hasSkill = sql`tags && ${skillTags(job)}::text[]`;
-  const inReach = job.remote
-    ? sql`(remote or 'remote' = any (types))`
-    : sql`tags @> ${[`city:${job.cityKey}`]}::text[]`;
-  const routes = [
-    sql`${inReach} and ${inCategory}`,
-    sql`${inReach} and ${hasSkill}`,
-    sql`${inCategory} and ${hasSkill}`,
-    inCategory,
-  ];
-  const newest = routes.map(
-    (route) => sql`(select member_id from seekers where visible and availability <> 'notLooking' and ${route}
-      order by created_at desc, member_id desc limit ${NEWEST_OF_EACH})`,
+async function listMatching(
+  ctx: Context,
+  seekers: LiveIndex<SeekerFacts>,
+  job: JobToFit,
+  query: PageQuery,
+): Promise<Page<Row>> {
+  const index = await seekers();
+  return pageByFit(
+    {
+      index,
+      overlaps: {
+        title: index.count(titlePhrasesIn(job.title)),
+        skills: index.count(job.phrases),
+        category: index.count(tagsFrom({ category: [job.category] })),
+        city: index.count(tagsFrom({ city: [job.cityKey] })),
+      },
+      score: (seeker, overlap) => scoreOf(seeker, job, overlap),
+      ideal: idealSeeker(job),
+      read: (ids) =>
+        candidatesFor(ctx, job.ownerId)
+          .select(['seekers.cityKeys', invitedTo(job.id)])
+          .where(sql<boolean>`seekers.member_id = any (${ids}) and seekers.member_id <> ${job.ownerId}`)
+          .where('seekers.availability', '<>', 'notLooking')
+          .execute(),
+    },
+    query,
   );
-  return sql`array(${sql.join(newest, sql` union all `)})`;
 }
 
 /** For the poster: the visible seekers who fit, best first, or those who shared a profile for this job, newest first. */
 export async function listJobCandidates(
   ctx: Context,
-  posterId: string,
-  jobId: string,
+  seekers: LiveIndex<SeekerFacts>,
+  { posterId, jobId }: { posterId: string; jobId: string },
   query: PageQuery & { view?: CandidateView | null },
 ): Promise<Page<FittingCandidate>> {
   const saved = await readOwnJob(ctx, posterId, jobId);
-  const job: Job = {
-    ...saved,
-    cityKey: saved.city && cityKeyOf(saved.country, saved.city),
-    words: new Set(jobWords(`${saved.title} ${saved.description}`)),
-  };
-  const invited = sql<boolean>`exists (
-    select from job_invites where job_id = ${jobId} and job_invites.member_id = seekers.member_id)`.as(
-    'invited',
-  );
-  const withFit = (row: Row): FittingCandidate => ({ ...row, fit: fitterFor(row)(job) });
-
-  if (query.view === 'shared') {
-    const sharers = sharedCandidatesFor(ctx, posterId)
-      .innerJoin('jobInterests', 'jobInterests.memberId', 'seekers.memberId')
-      .select(['seekers.cityKeys', invited])
-      .where('jobInterests.jobId', '=', jobId)
-      .where('jobInterests.shared', '=', true);
-    const page = await pageInTimeOrder(
-      sharers,
-      { time: 'jobInterests.createdAt', id: 'jobInterests.memberId', direction: 'desc' },
-      query,
-    );
-    return { ...page, items: page.items.map(withFit) };
-  }
-  const rows = await candidatesFor(ctx, posterId)
-    .select(['seekers.cityKeys', invited])
-    .where(sql<boolean>`seekers.member_id = any (${shortlist(job)})`)
-    .where('seekers.memberId', '<>', posterId)
-    .execute();
-  return pageByFit(
-    rows.map(withFit).filter(({ fit }) => isMatch(fit)),
-    ({ id }) => id,
-    query,
-  );
+  const cityKey = saved.city && cityKeyOf(saved.country, saved.city);
+  const job = { ...saved, cityKey, phrases: skillPhrasesIn(saved) };
+  const page = await (query.view === 'shared'
+    ? listSharers(ctx, job, query)
+    : listMatching(ctx, seekers, job, query));
+  return { ...page, items: page.items.map((row) => ({ ...row, fit: fitterFor(row)(job) })) };
 }

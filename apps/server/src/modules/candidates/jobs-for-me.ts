@@ -1,64 +1,88 @@
 import type { Page, PageQuery } from '@community/domain/core';
-import { fitterFor, isMatch, skillWords, type FittingJob, type SeekerToFit } from '@community/domain/jobs';
-import { wordsOf } from '@community/domain/search';
-import { sql, type RawBuilder } from 'kysely';
+import {
+  fitterFor,
+  idealJob,
+  scoreOf,
+  skillPhrase,
+  skillsByPhrase,
+  skillWords,
+  wantedTitleWords,
+  type FittingJob,
+  type JobFacts,
+} from '@community/domain/jobs';
+import { BLANK_SEEKER, isKnownSkill } from '@community/domain/seekers';
+import { sql } from 'kysely';
 import { isOpen, onShowTo, selectJobs } from '#modules/jobs';
 import { cityKeyOf } from '#modules/places';
 import { readSeeker } from '#modules/seekers';
 import type { Context } from '#platform/context';
+import { quoted, tagsFrom } from '#platform/tags';
 import type { Viewer } from '#platform/viewer';
+import type { IndexSource, LiveIndex } from './live-index';
 import { pageByFit } from './ranking';
 
-const NEWEST_OF_EACH = 75;
+export const OPEN_JOBS: IndexSource = {
+  signal: 'jobChanged',
+  rows: sql`
+    select id, created_at, to_json(traits) as traits, json_build_object(
+      'type', type, 'remote', remote, 'minExperience', min_experience, 'currency', currency,
+      'salaryMin', salary_min, 'salaryMax', salary_max, 'salaryPeriod', salary_period)::text as facts
+    from jobs where status = 'open'`,
+};
 
-/** The ids worth scoring: the newest jobs in her categories or with her words, in her cities, remote, or anywhere. */
-function shortlist(ctx: Context, viewerId: string, seeker: SeekerToFit): RawBuilder<string> {
-  const phrases = [...seeker.titles.map(wordsOf), ...seeker.skills.map(skillWords)].filter(
-    (words) => words.length > 0,
+/** A well-known skill is one of a job's traits. Any other is looked for in the open jobs' texts, as a phrase. */
+async function jobsNaming({ db }: Context, skills: string[]): Promise<{ phrase: string; ids: string[] }[]> {
+  const own = skills.filter((skill) => !isKnownSkill(skill) && skillWords(skill).length > 0);
+  if (own.length === 0) return [];
+  const queries = own.map((skill) =>
+    skillWords(skill)
+      .map((word) => `${quoted(word)}:A`)
+      .join(' <-> '),
   );
-  // A word holds only letters, digits, + and #, so quoting it needs no escapes.
-  const anyPhrase = phrases.map((words) => words.map((word) => `'${word}'`).join(' & ')).join(' | ');
-  const inCategory = sql`category = any (${seeker.categories}::text[])`;
-  const hasWords = anyPhrase ? sql`words @@ ${anyPhrase}::tsquery` : sql`false`;
-  const inCity = sql`city_key = any (${seeker.cityKeys}::text[])`;
-  const routes = [
-    sql`${inCity} and ${inCategory}`,
-    sql`${inCity} and ${hasWords}`,
-    sql`remote and ${seeker.categories.length > 0 ? inCategory : hasWords}`,
-    seeker.categories.length > 0 ? inCategory : hasWords,
-  ];
-  const newest = routes.map(
-    (route) => sql`(select id from jobs where ${isOpen(ctx)} and owner_id <> ${viewerId} and ${route}
-      order by created_at desc, id desc limit ${NEWEST_OF_EACH})`,
-  );
-  return sql`array(${sql.join(newest, sql` union all `)})`;
-}
-
-async function findFitting(ctx: Context, viewer: Viewer): Promise<FittingJob[]> {
-  const own = await readSeeker(ctx, viewer.id);
-  if (!own) return [];
-  const seeker = {
-    ...own,
-    cityKeys: [viewer.cityKey, ...own.cities.map(({ country, city }) => cityKeyOf(country, city))],
-  };
-  // Only her own words travel back: those left after deleting every other word of the job.
-  const hers = sql<string[]>`tsvector_to_array(ts_delete(words,
-    tsvector_to_array(ts_delete(words, ${seeker.skills.flatMap(skillWords)}::text[]))))`;
-  const jobs = await selectJobs(ctx)
-    .select(['cityKey', hers.as('words')])
-    .where(sql<boolean>`jobs.id = any (${shortlist(ctx, viewer.id, seeker)})`)
-    .where(onShowTo(viewer.id))
-    .execute();
-  const fitOf = fitterFor(seeker);
-  return jobs
-    .map((job) => ({ ...job, fit: fitOf({ ...job, words: new Set(job.words) }) }))
-    .filter(({ fit }) => isMatch(fit));
+  const { rows } = await sql<{ phrase: string; ids: string[] }>`
+    select phrase, to_json(array(select id from jobs where status = 'open' and words @@ query)) as ids
+    from unnest(${own.map(skillPhrase)}::text[], ${queries}::tsquery[]) hers (phrase, query)`.execute(db);
+  return rows;
 }
 
 export async function listJobsForMe(
   ctx: Context,
+  openJobs: LiveIndex<JobFacts>,
   viewer: Viewer,
-  page: PageQuery,
+  query: PageQuery,
 ): Promise<Page<FittingJob>> {
-  return pageByFit(await findFitting(ctx, viewer), ({ createdAt, id }) => createdAt + id, page);
+  const own = (await readSeeker(ctx, viewer.id)) ?? BLANK_SEEKER;
+  const wantedCities = own.cities.map(({ country, city }) => cityKeyOf(country, city));
+  const seeker = { ...own, cityKeys: [viewer.cityKey, ...wantedCities] };
+  const skills = skillsByPhrase(own.skills);
+  const [index, named] = await Promise.all([openJobs(), jobsNaming(ctx, [...skills.values()])]);
+  const overlaps = {
+    title: index.hasAnySet(own.titles.map((title) => tagsFrom({ title: wantedTitleWords(title) }))),
+    skills: index.count(skills.keys()),
+    category: index.count(tagsFrom({ category: own.categories })),
+    city: index.count(tagsFrom({ city: seeker.cityKeys })),
+  };
+  for (const { ids } of named) index.countIn(overlaps.skills, ids);
+
+  const page = await pageByFit(
+    {
+      index,
+      overlaps,
+      score: (job, overlap) => scoreOf(seeker, job, overlap),
+      ideal: idealJob(seeker),
+      read: (ids) =>
+        selectJobs(ctx)
+          .select(['cityKey', 'traits'])
+          .where(sql<boolean>`id = any (${ids}) and owner_id <> ${viewer.id} and ${isOpen(ctx)}`)
+          .where(onShowTo(viewer.id))
+          .execute(),
+    },
+    query,
+  );
+  const fitOf = fitterFor(seeker);
+  const items = page.items.map((job) => {
+    const inText = named.filter(({ ids }) => ids.includes(job.id)).map(({ phrase }) => phrase);
+    return { ...job, fit: fitOf({ ...job, phrases: new Set([...job.traits, ...inText]) }) };
+  });
+  return { ...page, items };
 }

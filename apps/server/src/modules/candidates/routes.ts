@@ -8,13 +8,16 @@ import {
   inviteReceipt,
   jobCandidatesQuery,
   jobInterest,
+  type JobFacts,
+  type SeekerFacts,
 } from '@community/domain/jobs';
 import type { Context } from '#platform/context';
 import { noContent, type Api } from '#platform/http/api';
 import { listInterests, readInterest, removeInterest, saveInterest } from './interests';
 import { invite } from './invites';
-import { listJobCandidates } from './job-candidates';
-import { listJobsForMe } from './jobs-for-me';
+import { listJobCandidates, SEEKERS_LOOKING } from './job-candidates';
+import { listJobsForMe, OPEN_JOBS } from './jobs-for-me';
+import { liveIndex } from './live-index';
 import { takeBackShare } from './sharing';
 
 function interestRoutes(api: Api, ctx: Context): void {
@@ -68,6 +71,8 @@ function interestRoutes(api: Api, ctx: Context): void {
 }
 
 function matchRoutes(api: Api, ctx: Context): void {
+  const openJobs = liveIndex<JobFacts>(ctx, OPEN_JOBS);
+  const seekers = liveIndex<SeekerFacts>(ctx, SEEKERS_LOOKING);
   api.get(
     '/me/job-matches',
     {
@@ -77,7 +82,7 @@ function matchRoutes(api: Api, ctx: Context): void {
         response: { 200: pageOf(fittingJob) },
       },
     },
-    ({ viewer, query }) => listJobsForMe(ctx, viewer, query),
+    ({ viewer, query }) => listJobsForMe(ctx, openJobs, viewer, query),
   );
   api.get(
     '/jobs/:id/candidates',
@@ -89,7 +94,8 @@ function matchRoutes(api: Api, ctx: Context): void {
         response: { 200: pageOf(fittingCandidate) },
       },
     },
-    ({ viewer, params, query }) => listJobCandidates(ctx, viewer.id, params.id, query),
+    ({ viewer, params, query }) =>
+      listJobCandidates(ctx, seekers, { posterId: viewer.id, jobId: params.id }, query),
   );
   api.post(
     '/jobs/:id/invites',

@@ -1,4 +1,5 @@
 import { sql, type RawBuilder } from 'kysely';
+import { dropAlertsFrom } from '#modules/alerts';
 import { lockMember } from '#modules/members';
 import { isSharedWith, shareProfile, unshareProfile } from '#modules/seekers';
 import type { Context } from '#platform/context';
@@ -33,6 +34,7 @@ export async function endSharing(tx: Context, memberId: string, jobId: string): 
     .returning('jobs.ownerId')
     .executeTakeFirst();
   if (!ended) return;
+  await dropAlertsFrom(tx, { kind: 'job:interest', actorId: memberId, targetId: jobId });
   const another = await tx.db
     .selectFrom('jobInterests')
     .select('jobId')

@@ -1,7 +1,7 @@
 import { muteAlerts } from '#modules/alerts';
 import type { Feature, Reportable } from '#platform/feature';
+import { closeJobsOf, expireJobs, removeJob } from './closing';
 import { jobSearch } from './lists';
-import { closeJobsOf, expireJobs, removeJob } from './posting';
 import { selectJobs } from './queries';
 import { routes } from './routes';
 import { migrations } from './tables';

@@ -107,6 +107,7 @@ describe('an interest', () => {
     expect([await access(poster), await access(other)]).toEqual([200, 404]);
     expect(await ids(poster, `/jobs/${id}/candidates?view=shared`)).toEqual([seeker.id]);
     expect((await other.get(`/jobs/${id}/candidates?view=shared`)).status).toBe(403);
+    expect(await allItems(poster, '/me/alerts')).toMatchObject([{ kind: 'job:interest' }]);
 
     await ok(poster.patch(`/jobs/${id}`, { status: 'closed' }));
     await ok(seeker.delete(`/jobs/${id}/interest/share`));
@@ -114,6 +115,7 @@ describe('an interest', () => {
       404,
       [],
     ]);
+    expect(await ids(poster, '/me/alerts')).toEqual([]);
     expect(await allItems(seeker, '/me/interests')).toMatchObject([{ id, status: 'closed', shared: false }]);
     expect((await seeker.post(`/jobs/${id}/interest`)).body.error.code).toBe('notOpen');
   });
@@ -123,6 +125,7 @@ describe('an interest', () => {
     const [first, second] = [await post(poster), await post(poster)];
     await ok(seeker.post(`/jobs/${first.id}/interest`, { shareProfile: true }));
     await ok(seeker.delete(`/me/seeker/shares/${poster.id}`));
+    expect(await ids(poster, '/me/alerts')).toEqual([]);
     await ok(seeker.post(`/jobs/${second.id}/interest`, { shareProfile: true }));
     expect(await ids(poster, `/jobs/${first.id}/candidates?view=shared`)).toEqual([]);
     await ok(poster.delete(`/jobs/${second.id}`));

@@ -2,7 +2,6 @@ import { DAY_MS, endOfDayIn, todayIn } from '@community/domain/core';
 import {
   isRemote,
   jobProblems,
-  jobWords,
   type JobChanges,
   type JobDetail,
   type JobInput,
@@ -10,24 +9,17 @@ import {
 import { currencyOf } from '@community/domain/money';
 import type { FastifyRequest } from 'fastify';
 import type { InsertObject } from 'kysely';
-import { dropAlerts, muteAlerts } from '#modules/alerts';
+import { muteAlerts } from '#modules/alerts';
 import { cityKeyOf } from '#modules/places';
 import type { Context } from '#platform/context';
 import type { Tables } from '#platform/database/tables';
 import { invalid, requireNoProblems } from '#platform/errors';
-import { runHooks } from '#platform/feature';
 import { createOnce } from '#platform/idempotency';
 import { spend, type Limit } from '#platform/limits';
-import { searchWords } from '#platform/text-search';
 import type { Viewer } from '#platform/viewer';
+import { announce } from './announce';
 import { readOwnJob } from './queries';
-
-declare module '#platform/feature' {
-  interface Feature {
-    /** Runs just before a job's row is deleted. */
-    onJobRemoved?(tx: Context, jobId: string): Promise<void>;
-  }
-}
+import { termsOfJob } from './terms';
 
 const POSTS: Limit = { name: 'jobPosts', windowMs: DAY_MS, perAccount: 100, perAddress: 5000 };
 
@@ -42,14 +34,14 @@ function checkedColumns(ctx: Context, owner: Viewer, input: JobInput, saved?: Jo
   const today = todayIn(timeZone, ctx.clock.now());
   const postedOn = saved ? todayIn(timeZone, new Date(saved.createdAt)) : today;
   requireNoProblems(jobProblems({ ...input, currency }, { today, postedOn, savedExpiry: saved?.expiresAt }));
-  return {
+  const job = {
     ...{ title, company, category, type, minExperience, description, applyContact, expiresAt },
     ...{ country, city, timeZone, salaryMin, salaryMax, salaryPeriod, currency },
     remote: isRemote(input),
     cityKey: city && cityKeyOf(country, city),
     endsAt: endOfDayIn(timeZone, expiresAt).toISOString(),
-    words: searchWords(company, category, city, jobWords(`${title} ${description}`).join(' ')),
   };
+  return { ...job, ...termsOfJob(job) };
 }
 
 export function postJob(ctx: Context, call: FastifyRequest, input: JobInput): Promise<string> {
@@ -60,6 +52,7 @@ export function postJob(ctx: Context, call: FastifyRequest, input: JobInput): Pr
       .insertInto('jobs')
       .values({ ...columns, id, ownerId: call.viewer.id, status: 'open', createdAt: tx.now() })
       .execute();
+    announce(tx, id);
   });
 }
 
@@ -78,40 +71,7 @@ export function changeJob(ctx: Context, owner: Viewer, id: string, changes: JobC
       .set({ ...columns, status })
       .where('id', '=', id)
       .execute();
+    announce(tx, id);
     if (status === 'closed') await muteAlerts(tx, id, ['job:invite']);
   });
-}
-
-export async function removeJob(tx: Context, id: string): Promise<void> {
-  await runHooks(tx, (feature) => feature.onJobRemoved?.(tx, id));
-  await tx.db.deleteFrom('jobs').where('id', '=', id).execute();
-  await dropAlerts(tx, id, ['job:invite', 'job:interest']);
-}
-
-export function deleteOwnJob(ctx: Context, ownerId: string, id: string): Promise<void> {
-  return ctx.transaction(async (tx) => {
-    await readOwnJob(tx, ownerId, id, true);
-    await removeJob(tx, id);
-  });
-}
-
-export async function closeJobsOf(tx: Context, ownerId: string): Promise<void> {
-  const closed = await tx.db
-    .updateTable('jobs')
-    .set({ status: 'closed' })
-    .where('ownerId', '=', ownerId)
-    .where('status', '=', 'open')
-    .returning('id')
-    .execute();
-  for (const { id } of closed) await muteAlerts(tx, id, ['job:invite']);
-}
-
-/** Reads do not depend on this. It keeps the indexes of open jobs small. */
-export async function expireJobs(ctx: Context): Promise<void> {
-  await ctx.db
-    .updateTable('jobs')
-    .set({ status: 'expired' })
-    .where('status', '=', 'open')
-    .where('endsAt', '<=', ctx.now())
-    .execute();
 }

@@ -5,7 +5,7 @@ import type { Context } from '#platform/context';
 import type { Tables } from '#platform/database/tables';
 import { found, notYours } from '#platform/errors';
 
-export type JobQuery = SelectQueryBuilder<Tables, 'jobs', JobSummary>;
+type JobQuery = SelectQueryBuilder<Tables, 'jobs', JobSummary>;
 
 export function isOpen(ctx: Context): RawBuilder<boolean> {
   return sql`(jobs.status = 'open' and jobs.ends_at > ${ctx.now()})`;

@@ -2,8 +2,9 @@ import { idParams as params, pageOf } from '@community/domain/core';
 import { jobChanges, jobDetail, jobFilters, jobInput, jobSummary } from '@community/domain/jobs';
 import type { Context } from '#platform/context';
 import { noContent, type Api } from '#platform/http/api';
+import { deleteOwnJob } from './closing';
 import { listJobs } from './lists';
-import { changeJob, deleteOwnJob, postJob } from './posting';
+import { changeJob, postJob } from './posting';
 import { readJob } from './queries';
 
 export function routes(api: Api, ctx: Context): void {

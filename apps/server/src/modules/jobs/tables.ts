@@ -7,7 +7,10 @@ interface JobsTable extends Omit<JobDetail, 'owner' | 'hidden'> {
   /** The midnight that ends `expiresAt`. From then on an open job is expired, whatever `status` says. */
   endsAt: string;
   hidden: Generated<boolean>;
+  /** A `tsvector` of its words and tags. */
   words: string;
+  /** What it is ranked by, such as `skill:python`. */
+  traits: string[];
 }
 
 declare module '#platform/database/tables' {
@@ -42,14 +45,13 @@ export const migrations = {
       status text not null,
       hidden boolean not null default false,
       words tsvector not null,
+      traits text[] not null,
       created_at timestamptz not null
     );
+    alter table jobs alter words set storage main;
     create index on jobs (owner_id, created_at, id);
     create index on jobs (created_at, id) where status = 'open';
-    create index on jobs (category, created_at, id) where status = 'open';
-    create index on jobs (category, created_at, id) where status = 'open' and remote;
-    create index on jobs (city_key, created_at, id) where status = 'open';
     create index on jobs (ends_at) where status = 'open';
-    create index on jobs using gin (words) where status = 'open';
+    create index on jobs using gin (words) with (fastupdate = off) where status = 'open';
   `),
 };

@@ -8,6 +8,7 @@ import { migrations } from './tables';
 export { readSeeker, saveSeeker } from './profile';
 export { candidatesFor, canSeeSeeker, sharedCandidatesFor } from './public-view';
 export { isSharedWith, shareProfile, unshareProfile } from './shares';
+export { wantedWords } from './wanted-words';
 
 export const seekersFeature: Feature = {
   migrations,

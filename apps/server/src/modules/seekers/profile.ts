@@ -7,12 +7,23 @@ import {
   type SeekerChanges,
 } from '@community/domain/seekers';
 import type { Insertable } from 'kysely';
+import { dropAlertsFrom } from '#modules/alerts';
 import { lockMember, readOwnProfile } from '#modules/members';
 import type { Context } from '#platform/context';
 import type { Tables } from '#platform/database/tables';
 import { refuse, requireNoProblems, type Refusal } from '#platform/errors';
-import { searchWords } from '#platform/text-search';
+import { oncePerSave } from '#platform/feature';
 import { termsOf } from './terms';
+
+declare module '#platform/realtime' {
+  interface Signals {
+    /** The id of a member whose seeker profile was saved or deleted. */
+    seekerChanged: string;
+  }
+}
+
+const announce = (tx: Context, memberId: string): void =>
+  tx.afterCommit(() => tx.realtime.signal('seekerChanged', memberId));
 
 export function noSeekerProfile(status = 404): Refusal {
   return refuse(status, 'noSeekerProfile', 'seekers.none');
@@ -48,16 +59,13 @@ export function rowOf(seeker: OwnSeeker): Omit<Insertable<Tables['seekers']>, 'c
 }
 
 /** Rebuilds what search holds of her. It follows every change to her seeker profile, name, place or entries. */
-export async function refreshTerms(tx: Context, memberId: string): Promise<void> {
+export const refreshTerms = oncePerSave('seekers', async (tx, memberId) => {
   const seeker = await readSeeker(tx, memberId);
   if (!seeker) return;
-  const { text, ...terms } = termsOf(seeker, await readOwnProfile(tx, memberId));
-  await tx.db
-    .updateTable('seekers')
-    .set({ ...terms, words: searchWords(text) })
-    .where('memberId', '=', memberId)
-    .execute();
-}
+  const terms = termsOf(seeker, await readOwnProfile(tx, memberId));
+  await tx.db.updateTable('seekers').set(terms).where('memberId', '=', memberId).execute();
+  announce(tx, memberId);
+});
 
 /** Saves the given fields and leaves the rest as they are. A first save makes a hidden profile. */
 export function saveSeeker(ctx: Context, memberId: string, changes: SeekerChanges): Promise<OwnSeeker> {
@@ -91,5 +99,7 @@ export function removeSeeker(ctx: Context, memberId: string): Promise<void> {
   return ctx.transaction(async (tx) => {
     await lockMember(tx, memberId);
     await tx.db.deleteFrom('seekers').where('memberId', '=', memberId).execute();
+    announce(tx, memberId);
+    await dropAlertsFrom(tx, { kind: 'job:interest', actorId: memberId });
   });
 }

@@ -1,36 +1,33 @@
-import { EARTH_RADIUS_KM, recordId } from '@community/domain/core';
+import { recordId, todayIn } from '@community/domain/core';
 import { circleOf, wordsOf, type Circle } from '@community/domain/search';
 import {
   candidate,
   candidateFilters,
-  isKnownSkill,
-  skillKey,
-  skillName,
   type Candidate,
   type CandidateFilters,
 } from '@community/domain/seekers';
 import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
+import { chordOf, onSphere } from '#modules/finder';
+import { visibleTo } from '#modules/members';
+import type { Context } from '#platform/context';
 import type { SearchSource } from '#platform/feature';
-import { inTimeOrder, timeKey, type Keyed, type TimeKey, type Window } from '#platform/paging';
-import { matchesWords } from '#platform/text-search';
-import { candidatesFor, type CandidateQuery } from './public-view';
+import { firstMatches, type IndexedOrder, type Matching } from '#platform/first-matches';
+import { timeKey, type Keyed, type Window } from '#platform/paging';
+import type { Viewer } from '#platform/viewer';
+import { candidatesFor } from './public-view';
 import { tagsWanted } from './terms';
+import { wantedWords } from './wanted-words';
 
-const distanceKey = z.tuple([z.int().min(0).max(1e9), recordId]);
+/** The chord of the unit sphere to her rounded point, and her id. */
+const distanceKey = z.tuple([z.number().min(0).max(2), recordId]);
 const key = z.union([timeKey, distanceKey]);
 type Key = z.output<typeof key>;
 const item = candidate.extend({ type: z.literal('seekers') });
 
-const hasTags = (tags: string[]): RawBuilder<boolean> => sql`seekers.tags @> ${tags}::text[]`;
-
-/** The name of a known skill means that skill, so that "Java" does not find JavaScript. */
-function matchesText(typed: string): RawBuilder<boolean> {
-  const skilled = hasTags([`skill:${skillKey(typed)}`]);
-  if (!isKnownSkill(typed)) return sql`(${skilled} or ${matchesWords('seekers.words', typed)})`;
-  const wholeWords = wordsOf(skillName(typed)).map((word) => `'${word}'`);
-  return sql`(${skilled} or seekers.words @@ ${wholeWords.join(' & ')}::tsquery)`;
-}
+type Condition = RawBuilder<boolean>;
+const allHold = (conditions: (Condition | false | '' | null | undefined)[]): Condition =>
+  sql`(${sql.join(conditions.filter(Boolean), sql` and `)})`;
 
 /** Tags pool the words of all her entries, so this checks that a single entry holds those asked for. */
 function inOneEntry(
@@ -45,50 +42,76 @@ function inOneEntry(
     where entry.member_id = seekers.member_id ${sql.join(checks, sql` `)})`;
 }
 
-function narrowed(seekers: CandidateQuery, filters: CandidateFilters, homeCountry: string): CandidateQuery {
-  const { q, experience, institute, batchYear, workplace } = filters;
-  const tags = tagsWanted(filters, homeCountry);
-  const conditions = [
-    tags.length > 0 && hasTags(tags),
-    experience != null && sql<boolean>`seekers.experience_years >= ${experience}`,
-    q && matchesText(q),
-    institute && inOneEntry('education', institute, batchYear),
-    workplace && inOneEntry('work', workplace),
-  ];
-  return conditions.reduce((query, condition) => (condition ? query.where(condition) : query), seekers);
+/** The tags narrow the search, and `shown` settles what they cannot. Someone whose first day has come is available now. */
+function matchingOf(ctx: Context, viewer: Viewer, filters: CandidateFilters): Matching {
+  const { q, experience, availability, institute, batchYear, workplace } = filters;
+  const today = todayIn(viewer.timeZone, ctx.clock.now());
+  return {
+    words: wantedWords(q, tagsWanted(filters, viewer.country)),
+    shown: allHold([
+      experience != null && sql`experience_years >= ${experience}`,
+      availability &&
+        sql`case when available_from <= ${today} then 'now' else availability end = ${availability}`,
+      institute && inOneEntry('education', institute, batchYear),
+      workplace && inOneEntry('work', workplace),
+      visibleTo(viewer.id, 'seekers.memberId'),
+    ]),
+  };
 }
 
-/** Orders by the distance to each member's rounded point, in whole metres. */
-async function nearestFirst(
-  seekers: CandidateQuery,
-  { centre, radiusKm }: Circle,
+/** An order that an index serves, with the rows that it still has to give after the cursor. */
+interface Order extends Omit<IndexedOrder, 'id'> {
+  first: RawBuilder<string | number>;
+  rest: Condition;
+}
+
+function newestFirst(after: Key | null): Order {
+  const last = timeKey.safeParse(after).data;
+  const first = sql<string>`seekers.created_at`;
+  const rest = last ? sql<boolean>`(${first}, member_id) < (${sql.join(last)})` : sql<boolean>`true`;
+  return { first, rest, keys: [first, sql`member_id`], direction: 'desc' };
+}
+
+function nearestFirst({ centre, radiusKm }: Circle, after: Key | null): Order {
+  const last = distanceKey.safeParse(after).data;
+  const [middle, reach] = [sql`${onSphere(centre)}::cube`, sql`${chordOf(radiusKm)}::float8`];
+  const first = sql<number>`(place <-> ${middle})`;
+  const rest = allHold([sql`${first} <= ${reach}`, last && sql`(${first}, member_id) > (${sql.join(last)})`]);
+  return {
+    first,
+    rest,
+    keys: [first],
+    direction: 'asc',
+    bound: sql`place <@ cube_enlarge(${middle}, ${reach}, 3)`,
+  };
+}
+
+async function findSeekers(
+  ctx: Context,
+  viewer: Viewer,
+  filters: CandidateFilters,
   { after, offset, limit }: Window<Key>,
 ): Promise<Keyed<Candidate, Key>[]> {
-  const [lat, lng] = [sql`(members.geo ->> 'lat')::float8`, sql`(members.geo ->> 'lng')::float8`];
-  const cosine = sql`sind(${lat}) * sind(${centre.lat}) + cosd(${lat}) * cosd(${centre.lat}) * cosd(${lng} - ${centre.lng})`;
-  const metres = sql<number>`(acos(greatest(-1, least(1, ${cosine}))) * ${EARTH_RADIUS_KM * 1000})::int`;
-  const [lastMetres, lastId] = distanceKey.safeParse(after).data ?? [];
-  const rows = await seekers
-    .select(metres.as('metres'))
-    .where(sql<boolean>`${lat} is not null and ${metres} <= ${radiusKm * 1000}`)
-    .$if(lastId !== undefined, (rest) =>
-      rest.where(sql<boolean>`(${metres}, members.id) > (${lastMetres}, ${lastId}::uuid)`),
-    )
-    .orderBy('metres')
-    .orderBy('members.id')
-    .offset(offset)
-    .limit(limit)
-    .execute();
-  return rows.map(({ metres: away, ...seeker }) => ({ item: seeker, key: [away, seeker.id] }));
-}
-
-function newestFirst(seekers: CandidateQuery, window: Window<Key>): Promise<Keyed<Candidate, TimeKey>[]> {
-  const after = timeKey.safeParse(window.after).data ?? null;
-  return inTimeOrder(
+  const circle = circleOf(filters);
+  const order = circle ? nearestFirst(circle, after) : newestFirst(after);
+  const seekers = ctx.db.selectFrom('seekers').where(allHold([sql`visible`, order.rest]));
+  const ids = firstMatches(
     seekers,
-    { time: 'seekers.createdAt', id: 'seekers.memberId', direction: 'desc' },
-    { ...window, after },
+    { ...order, id: 'seekers.memberId' },
+    matchingOf(ctx, viewer, filters),
+    offset + limit,
   );
+  const direction = sql.raw(order.direction);
+  const byOrder = sql`${order.first} ${direction}, member_id ${direction}`;
+  const rows = await candidatesFor(ctx, viewer.id)
+    .select(order.first.as('first'))
+    .where(
+      sql<boolean>`member_id = any (array(select member_id from seekers where member_id = any (${ids}::uuid[])
+        order by ${byOrder} offset ${offset} limit ${limit}))`,
+    )
+    .orderBy(byOrder)
+    .execute();
+  return rows.map(({ first, ...seeker }) => ({ item: seeker, key: [first, seeker.id] as Key }));
 }
 
 export const seekerSearch: SearchSource<CandidateFilters, Key, z.output<typeof item>> = {
@@ -97,9 +120,7 @@ export const seekerSearch: SearchSource<CandidateFilters, Key, z.output<typeof i
   item,
   key,
   async find(ctx, viewer, filters, window) {
-    const seekers = narrowed(candidatesFor(ctx, viewer.id), filters, viewer.country);
-    const circle = circleOf(filters);
-    const rows = await (circle ? nearestFirst(seekers, circle, window) : newestFirst(seekers, window));
+    const rows = await findSeekers(ctx, viewer, filters, window);
     return rows.map((row) => ({ key: row.key, item: { ...row.item, type: 'seekers' } }));
   },
 };

@@ -144,6 +144,21 @@ describe('candidate search', () => {
     for (const filter of failing) expect(await find(`skill=triage&${filter}`), filter).toEqual([]);
   });
 
+  it('counts a seeker as available now once her first day has come', async () => {
+    const from = (availableFrom: string): Promise<TestMember> =>
+      seeker({ skills: ['Glazing'], availability: 'fromDate', availableFrom });
+    const [ready, later] = [await from('2020-01-01'), await from('2099-01-01')];
+    expect(await find('skill=glazing&availability=now')).toEqual([ready.id]);
+    expect(await find('skill=glazing&availability=fromDate')).toEqual([later.id]);
+  });
+
+  it('takes quotes, backslashes and text that grows when folded', async () => {
+    const odd = ["it's \\ a & (b)", 'ﷺ'.repeat(80)];
+    const { id } = await seeker({ skills: odd, titles: odd });
+    for (const skill of odd) expect(await find(`skill=${encodeURIComponent(skill)}`)).toEqual([id]);
+    expect(await find('q=--&jobCategory=software')).toEqual([]);
+  });
+
   it('follows her entries, and matches institute and batch in the same one', async () => {
     const member = await seeker();
     await ok(member.post('/me/education', { institute: 'Dhaka College', batchYear: 2012 }));

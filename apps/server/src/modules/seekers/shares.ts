@@ -1,5 +1,6 @@
 import type { Page, PageQuery } from '@community/domain/core';
 import type { ProfileShare } from '@community/domain/seekers';
+import { dropAlertsFrom } from '#modules/alerts';
 import { lockMember, summaryOf } from '#modules/members';
 import type { Context } from '#platform/context';
 import { pageInTimeOrder } from '#platform/paging';
@@ -18,12 +19,14 @@ export function shareProfile(ctx: Context, seekerId: string, posterId: string): 
   });
 }
 
+/** Her name also leaves the poster's inbox. */
 export async function unshareProfile(ctx: Context, seekerId: string, posterId: string): Promise<void> {
   await ctx.db
     .deleteFrom('seekerShares')
     .where('seekerId', '=', seekerId)
     .where('posterId', '=', posterId)
     .execute();
+  await dropAlertsFrom(ctx, { kind: 'job:interest', actorId: seekerId, memberId: posterId });
 }
 
 export async function isSharedWith(ctx: Context, seekerId: string, posterId: string): Promise<boolean> {

@@ -8,12 +8,14 @@ type Listed = Extract<keyof Candidate, keyof OwnSeeker> | 'visible';
 interface SeekersTable extends Pick<OwnSeeker, Listed> {
   memberId: string;
   details: Omit<OwnSeeker, Listed | 'userId'>;
-  skillKeys: Generated<string[]>;
   /** Her own city and those where she would work. */
   cityKeys: Generated<string[]>;
-  /** Every exact filter that she matches, such as `skill:python`. */
-  tags: Generated<string[]>;
+  /** A `tsvector` of her words, and of tags such as `skill:python`. */
   words: Generated<string>;
+  /** What she is ranked by. */
+  traits: Generated<string[]>;
+  /** Her rounded point, on the unit sphere. */
+  place: Generated<string | null>;
   createdAt: string;
 }
 
@@ -26,6 +28,7 @@ declare module '#platform/database/tables' {
 
 export const migrations = {
   '0020-seekers': sqlMigration(`
+    create extension if not exists cube;
     create table seekers (
       member_id uuid primary key references members on delete cascade,
       visible boolean not null,
@@ -39,17 +42,16 @@ export const migrations = {
       notice_weeks smallint,
       remote boolean not null,
       details jsonb not null,
-      skill_keys text[] not null default '{}',
       city_keys text[] not null default '{}',
-      tags text[] not null default '{}',
       words tsvector not null default '',
+      traits text[] not null default '{}',
+      place cube,
       created_at timestamptz not null
     );
-    alter table seekers alter tags set statistics 1000, alter words set statistics 1000;
+    alter table seekers alter words set storage main;
     create index on seekers (created_at, member_id) where visible;
-    create index on seekers (experience_years) where visible;
-    create index on seekers using gin (tags) where visible;
-    create index on seekers using gin (words) where visible;
+    create index on seekers using gin (words) with (fastupdate = off) where visible;
+    create index on seekers using gist (place) where visible;
     create table seeker_shares (
       seeker_id uuid not null references seekers on delete cascade,
       poster_id uuid not null references members on delete cascade,

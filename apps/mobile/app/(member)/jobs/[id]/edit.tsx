@@ -1,22 +1,16 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { JobForm } from '@/components/jobs/JobForm';
-import { QueryState } from '@/components/ui/QueryState';
-import { Screen } from '@/components/ui/Screen';
-import { useJob } from '@/hooks/jobs/useJobs';
-import { useMe } from '@/hooks/session/useMe';
+import { EditPost } from '@/components/posts/EditPost';
+import { isWholeJob, useJob } from '@/hooks/jobs/useJobs';
 
 export default function EditJobScreen(): ReactNode {
   const { t } = useTranslation('jobs');
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useJob(id);
-  const me = useMe();
-  if (query.data)
-    return query.data.ownerId === me.id ? <JobForm job={query.data} /> : <Redirect href={`/jobs/${id}`} />;
   return (
-    <Screen title={t('form.edit')} back="/jobs">
-      <QueryState query={query}>{() => null}</QueryState>
-    </Screen>
+    <EditPost query={useJob(id)} isWhole={isWholeJob} title={t('form.edit')} back={`/jobs/${id}`}>
+      {(job) => <JobForm job={job} />}
+    </EditPost>
   );
 }

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { ApplyButton } from '@/components/jobs/ApplyButton';
 import { JobFacts } from '@/components/jobs/JobFacts';
 import { PosterActions } from '@/components/jobs/PosterActions';
+import { WithPost } from '@/components/posts/WithPost';
 import { ReportAction } from '@/components/trust/ReportAction';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
-import { refusalOf } from '@/hooks/form/refusal';
 import { useJob } from '@/hooks/jobs/useJobs';
 import { useMe } from '@/hooks/session/useMe';
 
@@ -16,17 +16,20 @@ export default function JobScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useJob(id);
   const isMine = query.data?.ownerId === useMe().id;
-  const offered = isMine || refusalOf(query.error)?.status === 404 ? undefined : query.data;
+  const bar = { title: t('detail.title'), back: '/jobs' } as const;
   return (
-    <Screen
-      title={t('detail.title')}
-      back="/jobs"
-      actions={offered && <ReportAction targetType="job" targetId={id} />}
-      footer={offered?.status === 'open' ? <ApplyButton job={offered} /> : undefined}
-    >
-      <QueryState query={query}>
-        {(job) => <JobFacts job={job}>{isMine && <PosterActions job={job} />}</JobFacts>}
-      </QueryState>
-    </Screen>
+    <WithPost {...bar} query={query}>
+      {(job) => (
+        <Screen
+          {...bar}
+          actions={!isMine && <ReportAction targetType="job" targetId={id} />}
+          footer={!isMine && job.status === 'open' && <ApplyButton job={job} />}
+        >
+          <QueryState query={query}>
+            {() => <JobFacts job={job}>{isMine && <PosterActions job={job} />}</JobFacts>}
+          </QueryState>
+        </Screen>
+      )}
+    </WithPost>
   );
 }

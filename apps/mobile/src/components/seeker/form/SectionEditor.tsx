@@ -12,8 +12,8 @@ import { Note } from '@/components/ui/Note';
 import { Screen } from '@/components/ui/Screen';
 import { useSalaryForm, useSectionForm, type SeekerField } from '@/hooks/seeker/useSeekerForms';
 import type { SectionName } from '../own/sections';
-import { AboutFields, AvailabilityFields, ExperienceFields, WantedFields } from './basics';
-import { CertificateFields, LanguageFields, LinkFields, PlaceFields, ProjectFields } from './lists';
+import { AboutFields, AvailabilityFields, ExperienceFields, WantedFields } from './BasicFields';
+import { CertificateFields, LanguageFields, LinkFields, PlaceFields, ProjectFields } from './ListFields';
 import { SkillLevels } from './SkillLevels';
 
 type FormName = Exclude<SectionName, 'salary' | 'work' | 'education'>;
@@ -47,7 +47,7 @@ export function SectionEditor({ seeker, section }: { seeker: OwnSeeker; section:
   return (
     <Screen title={t(`section.${section}`)} back="/seeker">
       <Note>{t('entriesNote')}</Note>
-      <EntriesEditor kind={section} />
+      <EntriesEditor kind={section} hiddenAtFirst />
     </Screen>
   );
 }

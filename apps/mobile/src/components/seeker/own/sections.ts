@@ -40,7 +40,7 @@ export function sectionSummaries(seeker: OwnSeeker, me: OwnProfile): Record<Sect
       : '',
     about: glimpse([...seeker.titles, ...(summary ? [i18n.t('seeker:field.summary')] : [])]),
     skills: glimpse([experienceText(seeker.experienceYears), ...seeker.skills]),
-    work: glimpse(me.work.map(({ company }) => company)),
+    work: glimpse(me.work.map(({ company, role }) => company || role)),
     education: glimpse(me.education.map(({ institute }) => institute)),
     languages: named(seeker.languages),
     projects: named(seeker.projects),

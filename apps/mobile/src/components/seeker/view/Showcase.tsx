@@ -1,3 +1,4 @@
+import { contactLinkOf } from '@community/domain/posts';
 import type { PublicSeeker } from '@community/domain/seekers';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,7 +6,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ListCard } from '@/components/ui/ListCard';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { isOpenable, openLink } from '@/platform/open-link';
+import { openLink } from '@/platform/open-link';
 import { SECTION_ICONS } from '../own/sections';
 
 interface Props {
@@ -26,20 +27,19 @@ export function Showcase({ section, items }: Props): ReactNode {
           subtitle={url ?? undefined}
           icon={SECTION_ICONS[section]}
           tone="info"
-          trailing={
-            !!url &&
-            isOpenable(url) && (
-              <IconButton
-                icon="open-outline"
-                label={t('open', { name })}
-                onPress={() => void openLink(url)}
-              />
-            )
-          }
+          trailing={!!url && <OpenButton name={name} address={url} />}
         >
           {!!description && <Text color="muted">{description}</Text>}
         </ListCard>
       ))}
     </Section>
+  );
+}
+
+function OpenButton({ name, address }: { name: string; address: string }): ReactNode {
+  const { t } = useTranslation('seeker');
+  const link = contactLinkOf(address);
+  return (
+    link && <IconButton icon="open-outline" label={t('open', { name })} onPress={() => void openLink(link)} />
   );
 }
