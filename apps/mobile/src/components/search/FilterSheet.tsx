@@ -1,15 +1,15 @@
 import { filterApplies } from '@community/domain/search';
-import { Fragment, type ReactNode } from 'react';
-import { FormProvider, useWatch } from 'react-hook-form';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '@/components/form/ChoiceField';
+import { FilterFormSheet } from '@/components/form/FilterFormSheet';
 import { SelectField } from '@/components/form/SelectField';
 import { SuggestField } from '@/components/form/SuggestField';
 import { TextField } from '@/components/form/TextField';
 import { CityField } from '@/components/places/CityField';
 import { CountryField } from '@/components/places/CountryField';
 import { Button } from '@/components/ui/Button';
-import { Sheet } from '@/components/ui/Sheet';
 import { useFilterForm } from '@/hooks/finder/useFilterForm';
 import { suggestionsFor } from '@/hooks/profile/suggestions';
 import { FILTER_NAMES, NAMED_PLACE, sheetFilters, type FilterName } from '@/hooks/search/filters';
@@ -29,23 +29,18 @@ export function FilterSheet({ type, filters, change, onClose }: Props): ReactNod
   const nearMe = useWatch({ control: form.control, name: 'radiusKm' }) != null;
   const replaced = nearMe ? NAMED_PLACE : [];
   const shown = FILTER_NAMES.filter((name) => filterApplies(name, type) && !replaced.includes(name));
-  const apply = form.handleSubmit((values) => {
-    change(nearMe ? { ...values, city: null, country: null } : values);
-    onClose();
-  });
   return (
-    <Sheet
-      open
-      onClose={onClose}
+    <FilterFormSheet
+      form={form}
       title={t('common:filters')}
-      footer={<Button label={t('apply')} onPress={apply} />}
+      applyLabel={t('apply')}
+      onApply={(values) => change(nearMe ? { ...values, city: null, country: null } : values)}
+      onClose={onClose}
     >
-      <FormProvider {...form}>
-        {shown.map((name) => (
-          <Fragment key={name}>{name === 'radiusKm' ? <NearMe /> : <FilterField name={name} />}</Fragment>
-        ))}
-      </FormProvider>
-    </Sheet>
+      {shown.map((name) =>
+        name === 'radiusKm' ? <NearMe key={name} /> : <FilterField key={name} name={name} />,
+      )}
+    </FilterFormSheet>
   );
 }
 
@@ -72,8 +67,9 @@ function FilterField({ name }: { name: FilterName }): ReactNode {
     case 'country':
       return <CountryField {...field} hint={t('countryHint')} />;
     case 'profession':
+      return <SuggestField {...field} icon="briefcase-outline" suggest={suggestionsFor(name)} />;
     case 'institute':
-      return <SuggestField {...field} suggest={suggestionsFor(name)} />;
+      return <SuggestField {...field} icon="school-outline" suggest={suggestionsFor(name)} />;
     case 'batchYear':
     case 'experience':
       return <TextField {...field} keypad="number" />;

@@ -80,7 +80,7 @@ describe('searching people', () => {
     expect(await names({ bloodGroup: 'AB-', city: 'Dacca' })).toEqual(['Rare Donor']);
     expect(await names({ q: 'AB−' })).toEqual(['Rare Donor']);
     const { items } = await ok(viewer.get(pathOf({ type: 'all', bloodGroup: 'AB-' })));
-    expect(items.map(({ type }: Found) => type).sort()).toEqual(['donors', 'people']);
+    expect(items.map(({ type }: Found) => type)).toEqual(['people', 'donors']);
     await ok(donor.delete('/me/donor'));
     expect(await names({ bloodGroup: 'AB-' })).toEqual([]);
   });

@@ -44,8 +44,7 @@ export function routes(api: Api, ctx: Context): void {
       const { viewer, query } = request;
       const type = query.type ?? 'all';
       if (type === 'all') {
-        const covered: string[] = typesWith(query);
-        const asked = inAll.filter((source) => covered.includes(source.type));
+        const asked = typesWith(query).flatMap((covered) => inAll.filter((one) => one.type === covered));
         for (const { limit } of asked) if (limit) await spend(ctx, limit, request);
         return readPage(query, mixedKey, (window) => findMixed(ctx, viewer, asked, query, window));
       }
