@@ -9,9 +9,8 @@ import { notRegistered } from './own-view';
 
 const MAX_DONATIONS = 1000;
 
-async function donationOn(ctx: Context, memberId: string, date: CalendarDate): Promise<Donation | undefined> {
-  const query = ctx.db.selectFrom('donations').select(['id', 'date']).where('memberId', '=', memberId);
-  return query.where('date', '=', date).executeTakeFirst();
+function historyOf(ctx: Context, memberId: string): Promise<Donation[]> {
+  return ctx.db.selectFrom('donations').select(['id', 'date']).where('memberId', '=', memberId).execute();
 }
 
 /** A day is recorded once, so a repeated call gives the first entry. `field` names the date in an error. */
@@ -21,14 +20,11 @@ export async function insertDonation(
   date: CalendarDate,
   field = 'date',
 ): Promise<Donation> {
-  const recorded = await donationOn(tx, memberId, date);
+  const history = await historyOf(tx, memberId);
+  const recorded = history.find((donation) => donation.date === date);
   if (recorded) return recorded;
-  const { count } = await tx.db
-    .selectFrom('donations')
-    .select((eb) => eb.fn.countAll<number>().as('count'))
-    .where('memberId', '=', memberId)
-    .executeTakeFirstOrThrow();
-  if (count >= MAX_DONATIONS) throw invalid({ [field]: 'donors.historyLimit' }, { limit: MAX_DONATIONS });
+  if (history.length >= MAX_DONATIONS)
+    throw invalid({ [field]: 'donors.historyLimit' }, { limit: MAX_DONATIONS });
   return tx.db
     .insertInto('donations')
     .values({ memberId, date })
@@ -64,8 +60,9 @@ export function addDonation(ctx: Context, memberId: string, date: CalendarDate):
 
 export function correctDonation(ctx: Context, memberId: string, { id, date }: Donation): Promise<Donation> {
   return changeHistory(ctx, memberId, date, async (tx) => {
-    const sameDay = await donationOn(tx, memberId, date);
-    if (sameDay && sameDay.id !== id) throw invalid({ date: 'donors.sameDay' });
+    const history = await historyOf(tx, memberId);
+    if (history.some((other) => other.date === date && other.id !== id))
+      throw invalid({ date: 'donors.sameDay' });
     const query = tx.db.updateTable('donations').set({ date }).where('memberId', '=', memberId);
     return found(await query.where('id', '=', id).returning(['id', 'date']).executeTakeFirst());
   });

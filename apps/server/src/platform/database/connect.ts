@@ -14,8 +14,9 @@ export function connect(config: pg.PoolConfig, log?: DatabaseLog): { db: Db; poo
   // Without these listeners a dropped connection would end the process. A query in flight gets the error itself.
   pool.on('error', (error) => log?.warn({ reason: error.message }, 'Lost an idle database connection'));
   pool.on('connect', (client) => client.on('error', () => undefined));
+  const isEmbedded = config.stream !== undefined;
   const db = new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool: withPreparedStatements(pool) }),
+    dialect: new PostgresDialect({ pool: withPreparedStatements(pool, isEmbedded) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
   return { db, pool };

@@ -5,7 +5,14 @@ import type { Db } from './tables';
 
 /** Each connection keeps a plan for every name, so further texts run unnamed. */
 const MAX_STATEMENTS = 500;
-const statementNames = new Map<string, string>();
+const hotNames = new Map<string, string>();
+const saveNames = new Map<string, string>();
+
+function nameIn(names: Map<string, string>, text: string): string | undefined {
+  if (!names.has(text) && names.size < MAX_STATEMENTS)
+    names.set(text, createHash('sha1').update(text).digest('base64url'));
+  return names.get(text);
+}
 
 /**
  * Runs a hot query as a named statement, which each connection parses once. `db` may be a transaction.
@@ -15,23 +22,29 @@ export async function runPrepared<Row>(
   db: Db,
   query: Pick<CompiledQuery, 'sql' | 'parameters'>,
 ): Promise<Row[]> {
-  if (!statementNames.has(query.sql) && statementNames.size < MAX_STATEMENTS) {
-    statementNames.set(query.sql, createHash('sha1').update(query.sql).digest('base64url'));
-  }
+  nameIn(hotNames, query.sql);
   const { rows } = await db
     .getExecutor()
     .provideConnection((connection) => connection.executeQuery<Row>(query as CompiledQuery));
   return rows;
 }
 
-/** Kysely's view of a pool, which sends the statements known to `runPrepared` by name. */
-export function withPreparedStatements(pool: pg.Pool): PostgresPool {
+/**
+ * Kysely's view of a pool, which sends the statements known to `runPrepared` by name. With `preparesSaves`, so
+ * go all those in a transaction. That suits only a database that no other process migrates, since a named
+ * statement fails once its result's columns change.
+ */
+export function withPreparedStatements(pool: pg.Pool, preparesSaves: boolean): PostgresPool {
   return {
     end: () => pool.end(),
     async connect() {
       const client = await pool.connect();
-      const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
-        client.query({ name: statementNames.get(text), text, values });
+      let isSaving = false;
+      const query = (text: string, values: unknown[]): Promise<pg.QueryResult> => {
+        isSaving ||= preparesSaves && text === 'begin';
+        const name = isSaving && values.length > 0 ? nameIn(saveNames, text) : undefined;
+        return client.query({ name: name ?? hotNames.get(text), text, values });
+      };
       return { query, release: client.release } as unknown as PostgresPoolClient;
     },
   };
