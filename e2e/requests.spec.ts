@@ -127,7 +127,7 @@ test('On a slow network, a request reaches one donor at once and one who was off
   await expect(button(near, 'I donated today')).toBeVisible();
 });
 
-test('Closing the sheet sends nothing, and a sent offer keeps its number through a restart with no signal', async ({
+test('A request can be reported; closing the sheet sends nothing, and a sent offer keeps its number through a restart with no signal', async ({
   server,
   openAs,
 }) => {
@@ -137,6 +137,15 @@ test('Closing the sheet sends nothing, and a sent offer keeps its number through
   const page = await openAs(await addDonor(server, 'Late Donor', { city }), '/blood');
   await page.getByRole('tab', { name: 'I can answer' }).click();
   await button(page, /General Hospital/).click();
+
+  await button(page, 'Report').click();
+  await page.getByRole('radio', { name: 'Money for blood' }).click();
+  await button(page, 'Send report').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  const reports = server.ctx.db.selectFrom('reports').select(['targetType', 'reason']);
+  expect(await reports.where('targetId', '=', path.split('/')[2] ?? '').execute()).toEqual([
+    { targetType: 'request', reason: 'sellingBlood' },
+  ]);
 
   await button(page, 'I can help').click();
   await expect(shown(page, 'If anyone asks for money')).toBeVisible();
@@ -153,13 +162,13 @@ test('Closing the sheet sends nothing, and a sent offer keeps its number through
   await expect(shown(page, NEED_PHONE)).toBeVisible();
 });
 
-test('From the Blood tab, two taps find donors; an owner asks one, edits her request and shares it', async ({
+test('From the Blood tab, two taps find donors; an owner asks one, edits, shares, blocks and posts again', async ({
   server,
   openAs,
 }) => {
   const city = unique('Askton');
   const owner = await server.member({ city });
-  await addNeed(server, owner, { city });
+  const path = await addNeed(server, owner, { city });
   const donor = await addDonor(server, 'Hidden Phone', { city });
   const page = await openAs(owner, '/blood', { permissions: ['clipboard-read', 'clipboard-write'] });
   await button(page, 'Find donors').click();
@@ -186,6 +195,20 @@ test('From the Blood tab, two taps find donors; an owner asks one, edits her req
       /^A\+ blood needed: 2 units\nCity Clinic, .+\nNeeded by .+\nCall \+8801712345678\nhttp.+\/requests\//,
     );
 
+  await ok(donor.post(`${path}/respond`, { message: 'Pay me first' }));
+  await expect(shown(page, 'Pay me first')).toBeVisible();
+  await button(page, 'Block Hidden Phone').first().click();
+  await button(page.getByRole('dialog'), 'Block').click();
+  await expect(shown(page, '0 offers for 2 units')).toBeVisible();
+  await expect(shown(page, 'No compatible donors nearby')).toBeVisible();
+
   await button(page, 'Search further away').click();
   await expect(page).toHaveURL(/\/donors\?forPatient=A%2B&country=BD$/);
+
+  const expire = server.ctx.db.updateTable('requests').set({ expiresAt: server.ctx.now() });
+  await expire.where('ownerId', '=', owner.id).execute();
+  await page.goto(path);
+  await button(page, 'Post it again').click();
+  await expect(page.getByRole('textbox', { name: 'Hospital or place' })).toHaveValue('City Clinic');
+  await expect(page.getByRole('radio', { name: 'A+', exact: true })).toBeChecked();
 });

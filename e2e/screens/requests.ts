@@ -6,12 +6,12 @@ import type { Tour } from '../support/tour';
 
 export const tour: Tour = async ({ server, openAs, look }) => {
   const town = newTown('Rajshahi');
-  const owner = await server.member({ displayName: 'Rafiq Islam', city: town.city });
+  const owner = await server.member({ displayName: 'Mohammad Rafiqul Islam Chowdhury', city: town.city });
   await addDonor(server, 'Tanvir Ahmed', { ...town.at(12), bloodGroup: 'A+' });
   const notes = 'Surgery at 9 am. Ward 5, second floor.';
   const path = await addNeed(server, owner, { ...town.at(0), place: 'Medical College Hospital', notes });
   await addNeed(server, owner, { ...town.at(9), bloodGroup: 'AB-', units: 1, place: 'Islami Bank Hospital' });
-  const donor = await addDonor(server, 'Ayesha Rahman', town.at(4));
+  const donor = await addDonor(server, 'Ayesha Siddika Rahman Talukder', town.at(4));
   const show = async (page: Page, name: string, text: string): Promise<void> => {
     await expect(page.getByText(text).last()).toBeVisible();
     await look(page, name);

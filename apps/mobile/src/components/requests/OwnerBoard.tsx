@@ -1,6 +1,8 @@
 import type { RequestDetail } from '@community/domain/requests';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
 import { Note } from '@/components/ui/Note';
 import { Section } from '@/components/ui/Section';
 import { StatRow } from '@/components/ui/StatRow';
@@ -25,6 +27,9 @@ export function OwnerBoard({ need }: { need: RequestDetail }): ReactNode {
         ]}
       />
       {need.offerCount > 0 && <Offers id={need.id} />}
+      {need.status === 'expired' && (
+        <Button icon="refresh" label={t('board.again')} onPress={() => postAgain(need)} />
+      )}
       {need.status === 'open' && (
         <>
           <Note tone="warning">{t(alerted > 0 ? 'board.onlyOpenApps' : 'board.nobodyAlerted')}</Note>
@@ -39,6 +44,11 @@ export function OwnerBoard({ need }: { need: RequestDetail }): ReactNode {
       )}
     </>
   );
+}
+
+/** Opens the form for a new request, filled in from an expired one. */
+function postAgain({ bloodGroup, units, place, city, country, geo }: RequestDetail): void {
+  router.push({ pathname: '/requests/new', params: { bloodGroup, units, place, city, country, ...geo } });
 }
 
 function Offers({ id }: { id: string }): ReactNode {

@@ -7,15 +7,17 @@ import {
   todayIn,
   type GeoPoint,
 } from '@community/domain/core';
-import type { RequestDetail } from '@community/domain/requests';
+import { requestInput, type RequestDetail } from '@community/domain/requests';
 import { z } from 'zod';
 
 /** A request expires at midnight, so one posted late in the day starts on tomorrow's date. */
 const SHORTEST_DEFAULT_LIFE_MS = 6 * HOUR_MS;
 
-/** What a donor search passes on in the address. A part that makes no sense is left out. */
+/** What a donor search, or an expired request, passes on in the address. A part that makes no sense is left out. */
 const prefill = z.object({
   bloodGroup: bloodGroupParam.optional().catch(undefined),
+  units: requestInput.shape.units.optional().catch(undefined),
+  place: requestInput.shape.place.optional().catch(undefined),
   city: cityName.optional().catch(undefined),
   country: countryCode.optional().catch(undefined),
   lat: decimalNumber(-90, 90).optional().catch(undefined),
@@ -43,11 +45,18 @@ interface Poster {
 
 /** A new request, filled in as far as the search and the member's profile allow. */
 export function newNeedValues(me: Poster, params: object, now: Date): NeedValues {
-  const { bloodGroup = null, city = me.city, country = me.country, lat, lng } = prefill.parse(params);
+  const {
+    bloodGroup = null,
+    city = me.city,
+    country = me.country,
+    lat,
+    lng,
+    ...need
+  } = prefill.parse(params);
   return {
     bloodGroup,
-    units: 1,
-    place: '',
+    units: need.units ?? 1,
+    place: need.place ?? '',
     city,
     country,
     geo: lat === undefined || lng === undefined ? null : { lat, lng },

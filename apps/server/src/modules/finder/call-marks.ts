@@ -4,8 +4,7 @@ import { lockMember, notBlocked } from '#modules/members';
 import type { Context } from '#platform/context';
 import { found, refuse } from '#platform/errors';
 
-const oldestKept = (ctx: Context): string =>
-  new Date(ctx.clock.now().getTime() - CALL_MARK_DAYS * DAY_MS).toISOString();
+const oldestKept = (ctx: Context): string => ctx.fromNow(-CALL_MARK_DAYS * DAY_MS);
 
 export async function readCallList(ctx: Context, memberId: string): Promise<CallList> {
   const rows = await ctx.db

@@ -48,7 +48,7 @@ function toListing({
     wants_alerts: wantsAlerts,
     card: toStoredCard(facts),
     ties: ties.join(' '),
-    terms: termsOf(facts, background, [...ties, codeOf(facts.geo ? 'city' : 'cityOnly', cityKey)]),
+    ...termsOf(facts, background, [...ties, codeOf(facts.geo ? 'city' : 'cityOnly', cityKey)]),
   };
 }
 
@@ -63,6 +63,7 @@ const COLUMNS = [
   'ties',
   'card',
   'terms',
+  'signature',
 ] as const;
 const OVERWRITE = sql.raw(COLUMNS.map((column) => `${column} = excluded.${column}`).join());
 

@@ -1,9 +1,10 @@
-import { canGive, type BloodGroup } from '@community/domain/blood';
+import { canGive, donorGroupsFor, type BloodGroup } from '@community/domain/blood';
 import { PAGE_SIZE, recordId } from '@community/domain/core';
 import type { Circle } from '@community/domain/search';
 import { z } from 'zod';
 import type { Context } from '#platform/context';
 import type { Window } from '#platform/paging';
+import { asBitString, bitsOf } from './signature';
 import { chordOf, onSphere, tilesUnder } from './sphere';
 import { runShape, type Probe, type Shape, type Values } from './statements';
 import { anyCode, codeOf, type TermQuery } from './terms';
@@ -20,6 +21,8 @@ export interface Criteria {
   circle: Circle | null;
   cityKey: string | null;
   details?: TermQuery | null;
+  /** Codes of which `details` asks for any one. No bit is common to them, so each is tried in turn. */
+  anyOf?: string[];
   includeUnavailable?: boolean | null;
   wantsAlerts?: boolean;
   except?: string[];
@@ -64,6 +67,46 @@ function placeCodes({ circle, cityKey }: Criteria, scope: Shape['scope']): strin
   return [codeOf('cityOnly', cityKey), ...(scope === 'city' ? [codeOf('city', cityKey)] : [])];
 }
 
+function shapeOf(criteria: Criteria, scope: Shape['scope'], size: number, output: Shape['output']): Shape {
+  const { bloodGroup, patient } = criteria;
+  const pool = bloodGroup === 'AB+' ? 'onlyAB+' : (bloodGroup ?? patient ?? 'AB+');
+  return { scope, method: 'walk', pool, size, output, uses: conditionsOf(criteria) };
+}
+
+function valuesOf(ctx: Context, criteria: Criteria, after: DonorKey): Values {
+  const { memberId, ownerId, bloodGroup, except, cityKey, circle, details, anyOf } = criteria;
+  return {
+    ...{ memberId, ownerId, bloodGroup, except, cityKey },
+    now: ctx.now(),
+    exact: details?.exact,
+    bits: details && asBitString(details.bits),
+    eitherBits: anyOf?.map((code) => asBitString(bitsOf(code))),
+    centre: circle && onSphere(circle.centre),
+    chord: circle && chordOf(circle.radiusKm),
+    afterMetres: after[0] ?? 0,
+    afterStaleness: after[1],
+    afterId: after[2],
+  };
+}
+
+/** A short walk's findings, or null if it gave up. */
+async function tryWalk(ctx: Context, shape: Shape, values: Values): Promise<Probe | null> {
+  const [probe] = await runShape<Probe>(ctx.db, { ...shape, method: 'probe', output: 'ids' }, values);
+  return probe && !probe.gave_up ? probe : null;
+}
+
+function lookUp<Row>(ctx: Context, criteria: Criteria, shape: Shape, values: Values): Promise<Row[]> {
+  const { details, bloodGroup, patient } = criteria;
+  const place = placeCodes(criteria, shape.scope);
+  const groups = bloodGroup ? [bloodGroup] : donorGroupsFor(patient ?? 'AB+');
+  const indexed = {
+    rough: details?.rough,
+    region: place ? anyCode(place).rough : details?.rough,
+    groups: anyCode(groups.map((group) => codeOf('group', group))).rough,
+  };
+  return runShape(ctx.db, { ...shape, method: 'lookUp' }, { ...values, ...indexed });
+}
+
 /** Common details turn up on a short walk; rare ones are looked up. Either way the answer is the same. */
 async function readScope<Row>(
   ctx: Context,
@@ -71,62 +114,63 @@ async function readScope<Row>(
   shape: Shape,
   after: DonorKey,
 ): Promise<Row[]> {
-  const { memberId, ownerId, bloodGroup, except, cityKey, circle, details } = criteria;
-  const values: Values = {
-    memberId,
-    ownerId,
-    bloodGroup,
-    except,
-    cityKey,
-    now: ctx.now(),
-    exact: details?.exact,
-    centre: circle && onSphere(circle.centre),
-    chord: circle && chordOf(circle.radiusKm),
-    afterMetres: after[0] ?? 0,
-    afterStaleness: after[1],
-    afterId: after[2],
-  };
-  if (!details) return runShape(ctx.db, shape, values);
-  const [probe] = await runShape<Probe>(ctx.db, { ...shape, method: 'probe', withCards: false }, values);
+  const values = valuesOf(ctx, criteria, after);
+  if (!criteria.details) return runShape(ctx.db, shape, values);
+  const probe = await tryWalk(ctx, shape, values);
   if (probe?.found === 0) return [];
-  if (probe && !probe.gave_up) {
+  if (probe) {
+    const { circle } = criteria;
     if (!circle || probe.found < shape.size) return runShape(ctx.db, shape, values);
     const chord = chordOf(Math.min(circle.radiusKm, (Number(probe.metres) + 1) / 1000));
     const rows = await runShape<Row>(ctx.db, shape, { ...values, chord });
     // Fewer means that a donor left since the probe, and the shortened walk cannot be trusted.
     if (rows.length === shape.size) return rows;
   }
-  const place = placeCodes(criteria, shape.scope);
-  const region = (place ? anyCode(place) : details).rough;
-  return runShape(ctx.db, { ...shape, method: 'lookUp' }, { ...values, rough: details.rough, region });
+  return lookUp(ctx, criteria, shape, values);
+}
+
+const isImpossible = ({ bloodGroup, patient }: Criteria): boolean =>
+  Boolean(bloodGroup && patient && !canGive(bloodGroup, patient));
+
+/** Where to look, in order. */
+function scopesOf({ circle, cityKey }: Criteria): Shape['scope'][] {
+  if (circle) return cityKey ? ['circle', 'cityOnly'] : ['circle'];
+  return [cityKey ? 'city' : 'anywhere'];
 }
 
 async function match<Row>(
   ctx: Context,
   criteria: Criteria,
   { after, offset, limit }: Window<DonorKey>,
-  withCards: boolean,
+  output: Shape['output'],
 ): Promise<Row[]> {
-  const { circle, cityKey, bloodGroup, patient } = criteria;
-  if (bloodGroup && patient && !canGive(bloodGroup, patient)) return [];
+  if (isImpossible(criteria)) return [];
   const count = offset + limit;
-  const read = (scope: Shape['scope'], wanted: number, from: DonorKey | null): Promise<Row[]> => {
-    const shape: Shape = {
-      scope,
-      method: 'walk',
-      pool: bloodGroup === 'AB+' ? 'onlyAB+' : (bloodGroup ?? patient ?? 'AB+'),
-      size: sizeFor(wanted),
-      uses: conditionsOf(criteria),
-      withCards,
-    };
-    return readScope(ctx, criteria, shape, from ?? START);
-  };
-  if (!circle) return (await read(cityKey ? 'city' : 'anywhere', count, after)).slice(offset, count);
-  const pastCircle = after?.[0] === null;
-  const rows = pastCircle ? [] : await read('circle', count, after);
-  if (cityKey && rows.length < count)
-    rows.push(...(await read('cityOnly', count - rows.length, pastCircle ? after : null)));
+  const pastCircle = criteria.circle && after?.[0] === null;
+  const rows: Row[] = [];
+  for (const [turn, scope] of scopesOf(criteria)
+    .slice(pastCircle ? 1 : 0)
+    .entries()) {
+    if (rows.length >= count) break;
+    const shape = shapeOf(criteria, scope, sizeFor(count - rows.length), output);
+    rows.push(...(await readScope<Row>(ctx, criteria, shape, (turn === 0 && after) || START)));
+  }
   return rows.slice(offset, count);
+}
+
+/** How many donors are wanted, up to `most`. */
+export async function countMatches(ctx: Context, criteria: Criteria, most: number): Promise<number> {
+  if (isImpossible(criteria)) return 0;
+  const values = valuesOf(ctx, criteria, START);
+  let count = 0;
+  for (const scope of scopesOf(criteria)) {
+    if (count >= most) break;
+    const shape = shapeOf(criteria, scope, most, 'count');
+    count += criteria.details
+      ? ((await tryWalk(ctx, shape, values))?.found ?? (await lookUp(ctx, criteria, shape, values)).length)
+      : (await runShape(ctx.db, shape, values)).length;
+  }
+  return Math.min(count, most);
 }
 
 /** A window of the wanted donors: nearest first, then the freshest, then by id; those without a distance last. */
@@ -135,12 +179,12 @@ export function matchCards(
   criteria: Criteria,
   window: Window<DonorKey>,
 ): Promise<MatchWithCard[]> {
-  return match(ctx, criteria, window, true);
+  return match(ctx, criteria, window, 'cards');
 }
 
 /** The ids of the first wanted donors, in the same order. */
 export async function matchIds(ctx: Context, criteria: Criteria, limit: number): Promise<string[]> {
   if (limit <= 0) return [];
-  const rows = await match<Match>(ctx, criteria, { after: null, offset: 0, limit }, false);
+  const rows = await match<Match>(ctx, criteria, { after: null, offset: 0, limit }, 'ids');
   return rows.map((row) => row.member_id);
 }

@@ -18,7 +18,7 @@ import type { Limit } from '#platform/limits';
 import type { Keyed, Window } from '#platform/paging';
 import type { Viewer } from '#platform/viewer';
 import { completeCard } from './cards';
-import { donorKey, matchCards, matchIds, type Criteria, type DonorKey } from './matching';
+import { countMatches, donorKey, matchCards, type Criteria, type DonorKey } from './matching';
 import { detailsQuery } from './terms';
 import { readOwnTies, sharedTies, type CodedTie } from './ties';
 
@@ -28,7 +28,7 @@ export const DONOR_PAGES: Limit = {
   windowMs: HOUR_MS,
   perAccount: 1000,
   perAddress: 20_000,
-  lease: 20,
+  lease: 50,
 };
 
 /** The city that was named or, around a point near her home, the searcher's own. */
@@ -61,6 +61,7 @@ function criteriaOf(viewer: Viewer, asked: DonorFilters, ownTies: CodedTie[]): C
     circle,
     cityKey: cityOf(viewer, filters, circle),
     details: detailsQuery(filters, ownCodes, filters.city ? null : filters.country),
+    anyOf: filters.inCommon ? ownCodes : undefined,
     includeUnavailable: filters.includeUnavailable,
     // Everyone has everything in common with herself.
     except: filters.inCommon ? [viewer.id] : undefined,
@@ -113,13 +114,12 @@ export async function countWider(
   filters: DonorFilters,
 ): Promise<WiderSearches> {
   const ownTies = await readOwnTies(ctx, viewer);
-  const countWith = async (changes: DonorFilters): Promise<number> =>
-    (await matchIds(ctx, criteriaOf(viewer, { ...filters, ...changes }, ownTies), MAX_COUNTED + 1)).length;
-  const found = await countWith({});
-  const items: WiderSearches['items'] = [];
-  for (const way of waysToWiden(filters)) {
-    const count = await countWith(widen(filters, way, viewer.country));
-    if (count > found) items.push({ way, count });
-  }
-  return { items };
+  const countWith = (changes: DonorFilters): Promise<number> =>
+    countMatches(ctx, criteriaOf(viewer, { ...filters, ...changes }, ownTies), MAX_COUNTED + 1);
+  const counting = waysToWiden(filters).map(async (way) => ({
+    way,
+    count: await countWith(widen(filters, way, viewer.country)),
+  }));
+  const [found, items] = await Promise.all([countWith({}), Promise.all(counting)]);
+  return { items: items.filter(({ count }) => count > found) };
 }

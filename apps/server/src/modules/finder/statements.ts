@@ -5,6 +5,8 @@ import { runPrepared } from '#platform/database/prepared';
 import type { Db } from '#platform/database/tables';
 import { broadPoolOf, inPool, type Pool } from './tables';
 
+type Sql = RawBuilder<unknown>;
+
 /** All that changes a statement's text. */
 export interface Shape {
   /** `cityOnly` is a city's donors who have no point. */
@@ -15,7 +17,8 @@ export interface Shape {
   size: number;
   /** The optional conditions in use. */
   uses: (keyof typeof CONDITIONS)[];
-  withCards: boolean;
+  /** A `count` takes any donors who fit, in no order. */
+  output: 'cards' | 'ids' | 'count';
 }
 
 const SLOT_TYPES = {
@@ -27,6 +30,9 @@ const SLOT_TYPES = {
   exact: 'tsquery',
   rough: 'tsquery',
   region: 'tsquery',
+  groups: 'tsquery',
+  bits: 'varbit',
+  eitherBits: 'varbit[]',
   cityKey: 'text',
   centre: 'cube',
   chord: 'float8',
@@ -44,13 +50,15 @@ export interface Probe {
   metres: number | null;
 }
 
-/** A probe may pass this many donors for each one that it finds. Where they are scarcer, the index is quicker. */
-const PROBE_PACE = 100;
+/** A probe may pass this many signatures for each donor that it finds. Where they are scarcer, a look-up is quicker. */
+const PROBE_PACE = 300;
 /** It starts as if it had found this many. */
 const PROBE_CREDIT = 5;
+/** Reading one row, or entering one cell, costs about as much as passing this many signatures. */
+const ROW_COST = 12;
 
 /** A parameter. The subquery hides its value from the planner, which then keeps one plan for the statement. */
-const slot = (name: Slot): RawBuilder<unknown> => sql`(select ${name}::${sql.raw(SLOT_TYPES[name])})`;
+const slot = (name: Slot): Sql => sql`(select ${name}::${sql.raw(SLOT_TYPES[name])})`;
 
 const CONDITIONS = {
   ready: sql`ready_at <= ${slot('now')}`,
@@ -79,29 +87,37 @@ const WITHIN = {
   anywhere: sql`true`,
 };
 
-function wanted({ uses }: Shape): RawBuilder<unknown> {
+function wanted({ uses }: Shape): Sql {
   const unblocked = notBlocked('memberId' satisfies Slot, 'member_id');
   return sql.join([unblocked, ...uses.map((name) => CONDITIONS[name])], sql` and `);
 }
 
-function columnsOf({ withCards }: Shape): RawBuilder<unknown> {
+function columnsOf({ output }: Shape): Sql {
   const card = sql`, card::text, ties, coalesce(ready_at <= ${slot('now')}, false) as ready`;
-  return sql`staleness, member_id ${withCards ? card : sql``}`;
+  return sql`staleness, member_id ${output === 'cards' ? card : sql``}`;
 }
 
-/** The donors after the cursor, nearest cell first and at most `size` from each. It is read only as far as needed. */
-function stream(shape: Shape, columns: RawBuilder<unknown>, where: RawBuilder<unknown>): RawBuilder<unknown> {
-  const inOrder = (
-    place: RawBuilder<unknown>,
-    afterStaleness: RawBuilder<unknown>,
-  ): RawBuilder<unknown> => sql`
-    select ${columns} from (
-      select * from donor_listings
-      where ${place} and ${sql.raw(inPool(shape.pool))}
+/** Whether a donor could be wanted, going by her index entry alone. */
+function mayFit({ pool, uses }: Shape): Sql {
+  return sql`(${sql.raw(inPool(pool))} and ${uses.includes('bloodGroup') ? CONDITIONS.bloodGroup : sql`true`}
+    and signature & ${slot('bits')} = ${slot('bits')} and (${slot('eitherBits')} is null
+      or exists (select from unnest(${slot('eitherBits')}) bits where signature & bits = bits)))`;
+}
+
+/** What the index lacks of a donor named `listed`. */
+const HER_ROW = sql`
+  select ready_at, wants_alerts, terms, card, ties from donor_listings where member_id = listed.member_id offset 0`;
+
+/** The donors after the cursor, nearest cell first. `take` chooses among a cell's, and is read only as far as needed. */
+function stream(shape: Shape, take: (listed: Sql) => Sql): Sql {
+  const sifting = shape.uses.includes('details');
+  const inOrder = (place: Sql, afterStaleness: Sql): Sql =>
+    take(sql`(
+      select ${sifting ? sql`staleness, member_id, blood_group, signature` : sql`*`} from donor_listings
+      where ${place} and ${sql.raw(inPool(sifting ? broadPoolOf(shape.pool) : shape.pool))}
         and (staleness, member_id) > (${afterStaleness}, ${slot('afterId')})
       order by staleness, member_id ${LAZILY}
-    ) listed
-    where ${where} order by staleness, member_id limit ${sql.lit(shape.size)}`;
+    ) listed`);
   if (shape.scope !== 'circle')
     return sql`select ${NO_METRES} as metres, * from (${inOrder(WITHIN[shape.scope], slot('afterStaleness'))}) donor`;
   const resumeAt = sql`case when cell.metres = ${slot('afterMetres')} then ${slot('afterStaleness')} else '-32768' end`;
@@ -116,12 +132,18 @@ function stream(shape: Shape, columns: RawBuilder<unknown>, where: RawBuilder<un
 }
 
 /** Reads on until the distance exceeds that of the last donor wanted, so that equally far cells merge by freshness. */
-function walk(shape: Shape): RawBuilder<unknown> {
-  const donors = stream(shape, columnsOf(shape), wanted(shape));
+function walk(shape: Shape): Sql {
+  const sifted = sql`cross join lateral (${HER_ROW}) her where ${mayFit(shape)} and`;
+  const donors = stream(
+    shape,
+    (listed) => sql`
+      select ${columnsOf(shape)} from ${listed} ${shape.uses.includes('details') ? sifted : sql`where`} ${wanted(shape)}
+      order by staleness, member_id limit ${sql.lit(shape.size)}`,
+  );
   if (shape.scope !== 'circle') return sql`${donors} order by staleness, member_id`;
   return sql`
     with walk as materialized (select row_number() over () as step, * from (${donors}) donors)
-    select metres, staleness, member_id ${shape.withCards ? sql`, card, ties, ready` : sql``} from (
+    select metres, staleness, member_id ${shape.output === 'cards' ? sql`, card, ties, ready` : sql``} from (
       select * from walk limit (
         select step from walk where metres > (select metres from walk offset ${sql.lit(shape.size - 1)} limit 1) limit 1)
     ) nearest
@@ -129,14 +151,26 @@ function walk(shape: Shape): RawBuilder<unknown> {
 }
 
 /** Walks until it has found enough donors, has run out of them, or falls behind. Its one row is a `Probe`. */
-function probe(shape: Shape): RawBuilder<unknown> {
-  const size = (shape.size + PROBE_CREDIT) * PROBE_PACE;
-  const donors = stream({ ...shape, size }, sql`${wanted(shape)} as hit`, sql`true`);
+function probe(shape: Shape): Sql {
+  // Each cell starts with a row for nobody, so that it is paid for even if it is empty.
+  const donors = stream(
+    shape,
+    (listed) => sql`
+      select null as member_id, null as blood_group, true as may_fit
+      union all select member_id, blood_group, ${mayFit(shape)} from ${listed}`,
+  );
+  const spent = sql`step + ${sql.lit(ROW_COST)} * count(*) over so_far`;
   const allowed = sql`(count(*) filter (where hit) over so_far + ${sql.lit(PROBE_CREDIT)}) * ${sql.lit(PROBE_PACE)}`;
+  // Now and then a donor who cannot fit is let through, so that the pace is checked in a barren stretch too.
+  // The first row that is behind is repeated until it fills the limit, which ends the walk.
   return sql`
     select coalesce(bool_or(behind), false) as gave_up, max(metres) as metres, count(*) as found from (
-      select * from (
-        select *, count(*) over so_far >= ${allowed} as behind from (${donors}) donors
+      select *, generate_series(1, case when behind then ${sql.lit(shape.size)} else 1 end) from (
+        select *, ${spent} >= ${allowed} as behind from (
+          select metres, step, may_fit and exists (select from (${HER_ROW}) her where ${wanted(shape)}) as hit
+          from (select row_number() over (rows unbounded preceding) as step, * from (${donors}) donors) listed
+          where may_fit or step % ${sql.lit(PROBE_PACE)} = 0 offset 0
+        ) checked
         window so_far as (rows unbounded preceding)
       ) tried
       where hit or behind limit ${sql.lit(shape.size)}
@@ -144,18 +178,25 @@ function probe(shape: Shape): RawBuilder<unknown> {
 }
 
 /** `offset 0` keeps the other conditions away from the scan, which leaves it only an index on terms. */
-function lookUp(shape: Shape): RawBuilder<unknown> {
+function lookUp(shape: Shape): Sql {
   const inCircle = shape.scope === 'circle';
-  // As a condition of its own, the region costs the index a third of what it would inside `rough`.
-  const region = shape.scope === 'anywhere' ? sql`true` : sql`word_starts(terms) @@ ${slot('region')}`;
-  const groups = sql.raw(inPool(broadPoolOf(shape.pool)));
+  const broad = broadPoolOf(shape.pool);
+  // As conditions of their own, these cost the index a third of what they would inside `rough`.
+  const sought: Slot[] = ['rough'];
+  if (shape.scope !== 'anywhere') sought.push('region');
+  if (broad !== 'onlyAB+' && (broad !== shape.pool || shape.uses.includes('bloodGroup')))
+    sought.push('groups');
+  const indexed = sql.join(
+    sought.map((name) => sql`word_starts(terms) @@ ${slot(name)}`),
+    sql` and `,
+  );
   const place = sql`${inCircle ? METRES : sql`${slot('afterMetres')}`}, staleness, member_id`;
   return sql`
     select ${inCircle ? METRES : NO_METRES} as metres, ${columnsOf(shape)}
-    from (select * from donor_listings where word_starts(terms) @@ ${slot('rough')} and ${region} and ${groups} offset 0) candidate
+    from (select * from donor_listings where ${indexed} and ${sql.raw(inPool(broad))} offset 0) candidate
     where ${WITHIN[shape.scope]} and ${sql.raw(inPool(shape.pool))} and ${wanted(shape)}
       and (${place}) > (${slot('afterMetres')}, ${slot('afterStaleness')}, ${slot('afterId')})
-    order by metres, staleness, member_id limit ${sql.lit(shape.size)}`;
+    ${shape.output === 'count' ? sql`` : sql`order by metres, staleness, member_id`} limit ${sql.lit(shape.size)}`;
 }
 
 type Statement = Pick<CompiledQuery, 'sql'> & { slots: Slot[] };
@@ -173,7 +214,7 @@ const statements = new Map<string, Statement>();
 
 /** Runs the statement of this shape, which is built only once. */
 export function runShape<Row>(db: Db, shape: Shape, values: Values): Promise<Row[]> {
-  const name = `${shape.scope} ${shape.method} ${shape.pool} ${shape.size} ${shape.withCards} ${shape.uses.join()}`;
+  const name = `${shape.scope} ${shape.method} ${shape.pool} ${shape.size} ${shape.output} ${shape.uses.join()}`;
   const statement = statements.get(name) ?? withSharedSlots(METHODS[shape.method](shape).compile(db));
   statements.set(name, statement);
   return runPrepared(db, { sql: statement.sql, parameters: statement.slots.map((slot) => values[slot]) });

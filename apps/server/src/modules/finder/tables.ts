@@ -2,6 +2,7 @@ import { BLOOD_GROUPS, donorGroupsFor, type BloodGroup } from '@community/domain
 import type { CallMark } from '@community/domain/finder';
 import { sqlMigration } from '#platform/sql-migration';
 import type { StoredCard } from './cards';
+import { SIGNATURE_BITS } from './signature';
 import { LONGEST_START } from './terms';
 
 /** All that a search needs of one listed donor, copied from her member, donor, education and work rows. */
@@ -21,6 +22,7 @@ export interface Listing {
   /** The codes of her institutes, batches and workplaces. */
   ties: string;
   terms: string;
+  signature: string;
 }
 
 declare module '#platform/database/tables' {
@@ -49,6 +51,10 @@ export function broadPoolOf(pool: Pool): (typeof BROAD_POOLS)[number] {
   return pool.endsWith('-') ? 'AB-' : 'AB+';
 }
 
+const OTHER_POOLS = BLOOD_GROUPS.filter((group) => broadPoolOf(group) !== group);
+/** A filtered walk reads only the index, as long as vacuum keeps up. Hence the table's eager settings. */
+const TO_SIFT = 'include (blood_group, signature)';
+
 const indexesFor = (pools: readonly Pool[], definition: string): string =>
   pools.map((pool) => `create index on donor_listings ${definition} where ${inPool(pool)};`).join('\n');
 
@@ -76,11 +82,13 @@ export const migrations = {
       point cube,
       ties text not null,
       card json not null,
-      terms tsvector not null
-    );
-    ${indexesFor([...BLOOD_GROUPS, 'onlyAB+'], '(spot, staleness, member_id)')}
-    ${indexesFor(BROAD_POOLS, '(city_key, staleness, member_id)')}
-    ${indexesFor(BROAD_POOLS, '(staleness, member_id)')}
+      terms tsvector not null,
+      signature bit(${SIGNATURE_BITS}) not null
+    ) with (autovacuum_vacuum_scale_factor = 0.01, autovacuum_vacuum_insert_scale_factor = 0.01);
+    ${indexesFor(OTHER_POOLS, '(spot, staleness, member_id)')}
+    ${indexesFor(BROAD_POOLS, `(spot, staleness, member_id) ${TO_SIFT}`)}
+    ${indexesFor(BROAD_POOLS, `(city_key, staleness, member_id) ${TO_SIFT}`)}
+    ${indexesFor(BROAD_POOLS, `(staleness, member_id) ${TO_SIFT}`)}
     ${indexesFor(BROAD_POOLS, 'using gin (word_starts(terms)) with (gin_pending_list_limit = 512)')}
     create table donor_cells (spot text collate "C" primary key, point cube not null);
     create index on donor_cells using gist (point);

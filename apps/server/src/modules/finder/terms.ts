@@ -6,6 +6,7 @@ import type { DonorFilters } from '@community/domain/finder';
 import { wordsOf } from '@community/domain/search';
 import type { DonorFacts } from '#modules/donors';
 import { initialsOf, typedWords } from '#platform/text-search';
+import { bitsOf, signatureOf } from './signature';
 import { tileOf } from './sphere';
 
 const FIELDS = { name: 'n', area: 'a', profession: 'p', institute: 'i', workplace: 'w', other: 'o' } as const;
@@ -22,10 +23,12 @@ export interface Background {
   work: { company: string }[];
 }
 
-/** A condition on terms. `exact` decides; `rough` is a wider one that the index answers quickly. */
+/** A condition on terms. `exact` decides, and the rest are wider ones that an index answers quickly. */
 export interface TermQuery {
   exact: string;
   rough: string;
+  /** The bits that every matching signature has. */
+  bits: bigint;
 }
 
 /** A short term for a value that must match whole. Like a word, it needs no escaping. */
@@ -48,12 +51,17 @@ function educationTerms({ institute, batchYear }: Background['education'][number
   return [...wordTerms('institute', name), ...batch];
 }
 
-/** The `terms` of a donor, from what others may see of her. */
-export function termsOf(donor: DonorFacts, { education, work }: Background, codes: string[]): string {
+/** The `terms` of a donor and their `signature`, from what others may see of her. */
+export function termsOf(
+  donor: DonorFacts,
+  { education, work }: Background,
+  codes: string[],
+): { terms: string; signature: string } {
   const entries = [
     [
       ...codes,
       codeOf('country', donor.country),
+      codeOf('group', donor.bloodGroup),
       ...(donor.geo ? [codeOf('tile', tileOf(donor.geo))] : []),
       ...(donor.hasPhone ? [codeOf('phone', '')] : []),
       ...donor.languages.map((language) => codeOf('language', languageKey(language))),
@@ -65,18 +73,22 @@ export function termsOf(donor: DonorFacts, { education, work }: Background, code
     ...education.map(educationTerms),
     ...work.map(({ company }) => wordTerms('workplace', company)),
   ];
-  return entries.flatMap((terms, at) => terms.map((term) => `'${term}':${at + 1}`)).join(' ');
+  const placed = entries.flatMap((terms, at) => terms.map((term) => `'${term}':${at + 1}`));
+  return { terms: placed.join(' '), signature: signatureOf(entries.flat()) };
 }
 
 function joined(parts: TermQuery[], exactOperator: string, roughOperator = exactOperator): TermQuery {
-  if (parts.length === 0) return { exact: NOBODY, rough: NOBODY };
+  if (parts.length === 0) return whole(NOBODY);
   return {
     exact: `(${parts.map(({ exact }) => exact).join(` ${exactOperator} `)})`,
     rough: `(${parts.map(({ rough }) => rough).join(` ${roughOperator} `)})`,
+    bits: parts
+      .map(({ bits }) => bits)
+      .reduce((all, bits) => (roughOperator === '|' ? all & bits : all | bits)),
   };
 }
 
-const whole = (term: string): TermQuery => ({ exact: `'${term}'`, rough: `'${term}'` });
+const whole = (term: string): TermQuery => ({ exact: `'${term}'`, rough: `'${term}'`, bits: bitsOf(term) });
 const inOneEntry = (parts: TermQuery[]): TermQuery => joined(parts, '<0>', '&');
 
 export const anyCode = (codes: string[]): TermQuery => joined(codes.map(whole), '|');
@@ -85,7 +97,7 @@ export const anyCode = (codes: string[]): TermQuery => joined(codes.map(whole), 
 function startingWith(field: Field, word: string): TermQuery {
   const [term, length] = [FIELDS[field] + word, [...word].length];
   if (length === 1) return whole(term);
-  return { exact: `'${term}':*`, rough: `'${[...term].slice(0, LONGEST_START).join('')}'` };
+  return { ...whole([...term].slice(0, LONGEST_START).join('')), exact: `'${term}':*` };
 }
 
 function inField(field: Field, typed: string): TermQuery {
@@ -110,7 +122,8 @@ function studied({ institute, batchYear }: DonorFilters): TermQuery | null {
   const both = inOneEntry([atInstitute, inYear]);
   const stems = typedWords(institute ?? '').filter((word) => [...word].length >= STEM_LENGTH);
   if (stems.length === 0) return both;
-  return { ...both, rough: stems.map((word) => `'${batchTerm(batchYear, word)}'`).join(' & ') };
+  const paired = inOneEntry(stems.map((word) => whole(batchTerm(batchYear, word))));
+  return { ...both, rough: paired.rough, bits: both.bits | paired.bits };
 }
 
 /** The condition for a search's shared-detail filters; null when it has none. */
