@@ -18,5 +18,11 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
-  use: { ...PHONE, launchOptions: LAUNCH_OPTIONS, actionTimeout: 20_000, screenshot: 'only-on-failure' },
+  use: {
+    ...PHONE,
+    serviceWorkers: 'block',
+    launchOptions: LAUNCH_OPTIONS,
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+  },
 });

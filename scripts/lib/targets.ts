@@ -6,6 +6,7 @@ import { runQuietly } from './commands';
 import { compressFolder } from './compress';
 import { fingerprint } from './fingerprint';
 import { inRoot } from './root';
+import { writeServiceWorker } from './service-worker';
 
 export type TargetName = 'city-names' | 'tiles' | 'server' | 'web' | 'compressed';
 
@@ -51,13 +52,13 @@ export const TARGETS: Record<TargetName, Target> = {
   web: {
     label: 'the web app (a few minutes the first time)',
     needs: ['tiles'],
-    sources: ['apps/mobile', 'packages/domain'],
+    sources: ['apps/mobile', 'packages/domain', 'scripts/lib/service-worker.ts'],
     output: `${WEB}/index.html`,
     make: () =>
       runQuietly({
         run: ['expo', 'export', '--platform', 'web', '--output-dir', 'dist/web'],
         in: 'apps/mobile',
-      }),
+      }).then(() => writeServiceWorker(inRoot(WEB))),
   },
   compressed: {
     label: 'the compressed web app',

@@ -1,10 +1,10 @@
 import '@/platform/plural-rules';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { getLocales } from 'expo-localization';
 import { createInstance, type FormatterModule } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { create } from 'zustand';
 import en from '@/locales/en';
+import { deviceLanguages } from '@/platform/device-languages';
 import { LANGUAGES, type Language, localDigits, localNumber } from './languages';
 
 declare module 'i18next' {
@@ -70,7 +70,7 @@ function isLanguage(code: string | null): code is Language {
 
 /** Takes the member's earlier choice, or else the first of the device's languages that the app has. */
 export async function restoreLanguage(): Promise<void> {
-  const wishes = [await AsyncStorage.getItem(STORAGE_KEY), ...getLocales().map((each) => each.languageCode)];
+  const wishes = [await AsyncStorage.getItem(STORAGE_KEY), ...deviceLanguages()];
   const language = wishes.find(isLanguage) ?? 'en';
   if (language !== useLanguage.getState().language) await switchTo(language);
 }

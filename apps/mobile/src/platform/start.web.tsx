@@ -3,8 +3,9 @@ import './shared-chunk';
 
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
-import { type ComponentType, lazy } from 'react';
+import type { ComponentType } from 'react';
 
+import { FetchedScreen } from '@/components/shell/FetchedScreen';
 import { MEMBER_KEY } from '@/constants/sign-in';
 
 import * as rootLayout from '../../app/_layout';
@@ -30,14 +31,22 @@ const ready: Record<string, Route> = {
   './(member)/(tabs)/_layout.tsx': tabsLayout,
 };
 
-const fetchRoute = (file: string): Promise<Route> => routeFiles<Promise<Route>>(file);
-const findRoute = (file: string): Route => (ready[file] ??= { default: lazy(() => fetchRoute(file)) });
+const fetched: Record<string, Route> = {};
+const fetchRoute = async (file: string): Promise<Route> =>
+  (fetched[file] = await routeFiles<Promise<Route>>(file));
+
+/** A screen that has been fetched before is drawn at once. */
+function onDemand(file: string): Route {
+  const load = (): Promise<Route> => fetchRoute(file);
+  return { default: () => <FetchedScreen load={load} known={fetched[file]} /> };
+}
+
+const findRoute = (file: string): Route => (ready[file] ??= onDemand(file));
 const routes = Object.assign(findRoute, routeFiles) as typeof routeFiles;
 
-/** A returning member gets Home in the first paint. If it cannot be fetched, the router tries again and says so. */
+/** A returning member gets Home in the first paint. If it cannot be fetched, the screen tries again and says so. */
 async function prepareHome(): Promise<void> {
-  if (window.location.pathname === '/' && localStorage.getItem(MEMBER_KEY))
-    ready[HOME] = await fetchRoute(HOME);
+  if (window.location.pathname === '/' && localStorage.getItem(MEMBER_KEY)) await fetchRoute(HOME);
 }
 
 void Promise.allSettled([prepareHome()]).then(() =>
