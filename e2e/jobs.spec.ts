@@ -73,6 +73,8 @@ test('Apply copies a contact that is no link, and a shared profile can be taken 
   await expect.poll(access).toBe(200);
   expect(await page.evaluate('navigator.clipboard.readText()')).toBe('javascript:alert(1)');
 
+  await page.goto('/seeker/shares');
+  await expect(page.getByRole('button', { name: /^Take back/ })).toBeVisible();
   await page.goto('/jobs/interests');
   await page.getByRole('button', { name: 'Stop sharing' }).click();
   await expect.poll(access).toBe(404);

@@ -32,6 +32,14 @@ test('a graduate makes a hidden profile, adds to it, and sees what employers wou
   await type(page, 'Web address', 'javascript:alert(1)');
   await press(page, /^Save$/);
 
+  await press(page, /^Work history/);
+  await press(page, 'Add work');
+  await type(page, 'Company', 'Padma Labs');
+  await type(page, 'Role', 'Intern');
+  await press(page, /^Save$/);
+  await expect(page.getByText('Not on my profile')).toBeVisible();
+  await page.goBack();
+
   await press(page, 'View as an employer');
   await expect(page.getByText('This is all that others get')).toBeVisible();
   await expect(page.getByText('javascript:alert(1)').filter({ visible: true })).toBeVisible();

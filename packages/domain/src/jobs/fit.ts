@@ -64,6 +64,7 @@ function pointsOf(
   const { categories, types } = seeker;
   const yearsShort = job.minExperience - seeker.experienceYears;
   const remoteType = job.remote && types.includes('remote');
+  const wantedType = remoteType || types.includes(job.type) || (seeker.remote && job.type === 'remote');
   return {
     title: overlap.title ? 30 : 0,
     skills: 10 * Math.min(overlap.skills, MAX_SKILLS_COUNTED),
@@ -71,7 +72,7 @@ function pointsOf(
     remote: !overlap.city && (remoteType || (job.remote && seeker.remote)) ? 20 : 0,
     category: overlap.category ? 20 : categories.length > 0 ? -5 : 0,
     experience: yearsShort <= 0 ? 10 : -8 * Math.min(yearsShort, MAX_YEARS_COUNTED),
-    type: remoteType || types.includes(job.type) ? 10 : types.length > 0 ? -5 : 0,
+    type: wantedType ? 10 : types.length > 0 ? -5 : 0,
     salary: salaryPoints(seeker.salary, job),
   };
 }

@@ -10,13 +10,14 @@ const MAX_REASONS = 4;
 /** The strongest reasons why a job and a seeker fit, and every shortfall, as told to her or to the poster. */
 export function FitPoints({ fit, forPoster }: { fit: Fit; forPoster?: boolean }): ReactNode {
   const { t } = useTranslation('jobs');
+  const context = forPoster ? 'poster' : undefined;
   const reasons = fit.reasons
     .slice(0, MAX_REASONS)
-    .map((kind) => t(`fit.${kind}`, { skills: fit.skills.join(', ') }));
+    .map((kind) => t(`fit.${kind}`, { context, skills: fit.skills.join(', ') }));
   const shortfalls = fit.shortfalls.map((kind) =>
     kind === 'experience'
       ? t(forPoster ? 'gap.theirs' : 'gap.mine', { count: fit.yearsAsked, has: fit.yearsHeld })
-      : t(`gap.${kind}`),
+      : t(`gap.${kind}`, { context }),
   );
   return (
     <Column gap="xs">

@@ -26,7 +26,8 @@ export const SEEKERS_LOOKING: IndexSource = {
   rows: sql`
     select member_id as id, created_at, to_json(traits) as traits, json_build_object(
       'categories', categories, 'types', types, 'remote', remote, 'experienceYears', experience_years)::text as facts
-    from seekers where visible and availability <> 'notLooking'`,
+    from seekers where visible and availability <> 'notLooking'
+      and (select listed from members where id = member_id)`,
 };
 
 type Row = Candidate & { cityKeys: string[]; invited: boolean };

@@ -11,12 +11,12 @@ import {
   type JobFacts,
 } from '@community/domain/jobs';
 import { BLANK_SEEKER, isKnownSkill } from '@community/domain/seekers';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { isOpen, onShowTo, selectJobs } from '#modules/jobs';
 import { cityKeyOf } from '#modules/places';
 import { readSeeker } from '#modules/seekers';
 import type { Context } from '#platform/context';
-import { quoted, tagsFrom } from '#platform/tags';
+import { anyOf, asQuery, quoted, tagsFrom } from '#platform/tags';
 import type { Viewer } from '#platform/viewer';
 import type { IndexSource, LiveIndex } from './live-index';
 import { pageByFit } from './ranking';
@@ -30,19 +30,31 @@ export const OPEN_JOBS: IndexSource = {
     from jobs where status = 'open'`,
 };
 
-/** A well-known skill is one of a job's traits. Any other is looked for in the open jobs' texts, as a phrase. */
-async function jobsNaming({ db }: Context, skills: string[]): Promise<{ phrase: string; ids: string[] }[]> {
+interface TextSkills {
+  /** For a query on `jobs`: the phrases of those that the job names. */
+  named: RawBuilder<string[]>;
+  /** Finds the jobs that name any; empty if she has none. */
+  anyQuery: string;
+}
+
+/** A well-known skill is one of a job's traits. Any other is looked for in the jobs' texts, as a phrase. */
+function textSkills(skills: string[]): TextSkills {
   const own = skills.filter((skill) => !isKnownSkill(skill) && skillWords(skill).length > 0);
-  if (own.length === 0) return [];
-  const queries = own.map((skill) =>
-    skillWords(skill)
-      .map((word) => `${quoted(word)}:A`)
-      .join(' <-> '),
-  );
-  const { rows } = await sql<{ phrase: string; ids: string[] }>`
-    select phrase, to_json(array(select id from jobs where status = 'open' and words @@ query)) as ids
-    from unnest(${own.map(skillPhrase)}::text[], ${queries}::tsquery[]) hers (phrase, query)`.execute(db);
-  return rows;
+  const inPost = (word: string): string => `${quoted(word)}:A`;
+  const queries = own.map((skill) => `(${skillWords(skill).map(inPost).join(' <-> ')})`);
+  const named = sql<string[]>`array(
+    select phrase from unnest(${own.map(skillPhrase)}::text[], ${queries}::tsquery[]) hers (phrase, query)
+    where words @@ query)`;
+  return { named, anyQuery: anyOf(queries) };
+}
+
+/** How many of these skills each open job names, by the job's id. */
+async function countNamed({ db }: Context, { named, anyQuery }: TextSkills): Promise<[string, number][]> {
+  if (!anyQuery) return [];
+  const { rows } = await sql<{ counts: [string, number][] | null }>`
+    select json_agg(json_build_array(id, cardinality(${named}))) as counts
+    from jobs where status = 'open' and words @@ (select ${asQuery(anyQuery)})`.execute(db);
+  return rows[0]?.counts ?? [];
 }
 
 export async function listJobsForMe(
@@ -55,14 +67,15 @@ export async function listJobsForMe(
   const wantedCities = own.cities.map(({ country, city }) => cityKeyOf(country, city));
   const seeker = { ...own, cityKeys: [viewer.cityKey, ...wantedCities] };
   const skills = skillsByPhrase(own.skills);
-  const [index, named] = await Promise.all([openJobs(), jobsNaming(ctx, [...skills.values()])]);
+  const inText = textSkills([...skills.values()]);
+  const [index, counts] = await Promise.all([openJobs(), countNamed(ctx, inText)]);
   const overlaps = {
     title: index.hasAnySet(own.titles.map((title) => tagsFrom({ title: wantedTitleWords(title) }))),
     skills: index.count(skills.keys()),
     category: index.count(tagsFrom({ category: own.categories })),
     city: index.count(tagsFrom({ city: seeker.cityKeys })),
   };
-  for (const { ids } of named) index.countIn(overlaps.skills, ids);
+  index.addTo(overlaps.skills, counts);
 
   const page = await pageByFit(
     {
@@ -72,7 +85,7 @@ export async function listJobsForMe(
       ideal: idealJob(seeker),
       read: (ids) =>
         selectJobs(ctx)
-          .select(['cityKey', 'traits'])
+          .select(['cityKey', 'traits', inText.named.as('named')])
           .where(sql<boolean>`id = any (${ids}) and owner_id <> ${viewer.id} and ${isOpen(ctx)}`)
           .where(onShowTo(viewer.id))
           .execute(),
@@ -81,8 +94,8 @@ export async function listJobsForMe(
   );
   const fitOf = fitterFor(seeker);
   const items = page.items.map((job) => {
-    const inText = named.filter(({ ids }) => ids.includes(job.id)).map(({ phrase }) => phrase);
-    return { ...job, fit: fitOf({ ...job, phrases: new Set([...job.traits, ...inText]) }) };
+    const phrases = new Set([...job.traits, ...job.named]);
+    return { ...job, fit: fitOf({ ...job, phrases }) };
   });
   return { ...page, items };
 }

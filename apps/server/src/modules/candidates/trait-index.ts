@@ -60,11 +60,11 @@ export class TraitIndex<Facts> {
     return marks;
   }
 
-  /** Adds one to `counts` for each of these rows. */
-  countIn(counts: Uint8Array, ids: string[]): void {
-    for (const id of ids) {
+  /** Adds counts that were made elsewhere, and so come by id. */
+  addTo(counts: Uint8Array, more: [id: string, count: number][]): void {
+    for (const [id, count] of more) {
       const slot = this.#slots.get(id);
-      if (slot !== undefined) counts[slot] = (counts[slot] ?? 0) + 1;
+      if (slot !== undefined) counts[slot] = (counts[slot] ?? 0) + count;
     }
   }
 }
