@@ -17,11 +17,6 @@ export function prefixQuery(typed: string): RawBuilder<string | null> {
   return sql`${query || null}::tsquery`;
 }
 
-/** Whether such a column has the words typed. For a long list in a fixed order, see `matchesInTimeOrder`. */
-export function matchesWords(column: string, typed: string): RawBuilder<boolean> {
-  return sql`${sql.ref(column)} @@ ${prefixQuery(typed)}`;
-}
-
 /** "BUET" for "Bangladesh University of Engineering and Technology". */
 export function initialsOf(name: string): string {
   const words = wordsOf(name).filter((word) => /^[a-z]/.test(word) && !LINKING_WORDS.has(word));

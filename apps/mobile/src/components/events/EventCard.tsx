@@ -8,14 +8,13 @@ import { Column, Row } from '@/components/ui/Layout';
 import { ListCard } from '@/components/ui/ListCard';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
-import { dateTimeText } from '@/config/format';
-import { clocksDiffer, KIND_ICONS, zoneCity } from './wording';
+import { clocksDiffer, KIND_ICONS, timeIn, zoneCity } from './wording';
 
 const COVER_SIZE = 44;
 
 export function EventCard({ event }: { event: EventSummary }): ReactNode {
   const { t } = useTranslation('events');
-  const start = dateTimeText(event.startAt, event.timeZone);
+  const start = timeIn(event.timeZone, event.startAt);
   return (
     <ListCard
       title={event.title}

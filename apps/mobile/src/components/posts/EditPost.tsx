@@ -7,7 +7,7 @@ import { WithPost } from './WithPost';
 interface Props<Kept, Post extends Kept> {
   query: UseQueryResult<Kept>;
   /** False for the offline copy, which lacks the contact and so cannot fill a form. */
-  isWhole?: (post: Kept) => post is Post;
+  isWhole: (post: Kept) => post is Post;
   title: string;
   /** The post's own screen. */
   back: Href;
@@ -15,9 +15,9 @@ interface Props<Kept, Post extends Kept> {
 }
 
 /** Gives a post's form to its owner, and sends anyone else to the post. */
-export function EditPost<Kept extends { ownerId: string }, Post extends Kept = Kept>({
+export function EditPost<Kept extends { ownerId: string }, Post extends Kept>({
   query: { data, error, isPaused, refetch },
-  isWhole = (_post): _post is Post => true,
+  isWhole,
   children,
   ...bar
 }: Props<Kept, Post>): ReactNode {
