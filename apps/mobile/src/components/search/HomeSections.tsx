@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { Fragment, type ReactNode } from 'react';
+import { Fragment, useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EventCard } from '@/components/events/EventCard';
 import { JobCard } from '@/components/jobs/JobCard';
@@ -24,6 +24,9 @@ const SECTIONS = {
 
 /** What Home shows until the member searches. */
 export function HomeSections(): ReactNode {
+  const [events, jobs] = [useUpcomingEvents(), useNewJobs()];
+  // The lower sections wait until Home is on the screen.
+  const drawn = useDeferredValue(true, false);
   return (
     <>
       <OfflineBanner />
@@ -32,9 +35,13 @@ export function HomeSections(): ReactNode {
         list={useRecentRequests()}
         card={(request) => <NeedCard request={request} />}
       />
-      <Preview name="events" list={useUpcomingEvents()} card={(event) => <EventCard event={event} />} />
-      <Preview name="jobs" list={useNewJobs()} card={(job) => <JobCard job={job} />} />
-      <RecoveryOffer />
+      {drawn && (
+        <>
+          <Preview name="events" list={events} card={(event) => <EventCard event={event} />} />
+          <Preview name="jobs" list={jobs} card={(job) => <JobCard job={job} />} />
+          <RecoveryOffer />
+        </>
+      )}
     </>
   );
 }
