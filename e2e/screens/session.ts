@@ -9,8 +9,11 @@ export const tour: Tour = async ({ server, openAs, page, look }) => {
   await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
   await look(page, 'welcome');
 
-  const newcomer = await openAs({ id: await createMember(server.ctx) });
-  await expect(newcomer.getByRole('textbox', { name: 'Display name' })).toBeVisible();
+  const newcomer = await openAs(
+    { id: await createMember(server.ctx) },
+    '/donor/register?country=BD&city=Rajshahi',
+  );
+  await expect(newcomer.getByRole('textbox', { name: 'City' })).toHaveValue('Rajshahi');
   await look(newcomer, 'onboarding');
 
   const [member, other] = await Promise.all([

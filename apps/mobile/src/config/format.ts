@@ -1,3 +1,4 @@
+import { wallClockIn } from '@community/domain/core';
 import dayjs from 'dayjs';
 import relativeTime from 'dayjs/plugin/relativeTime';
 import { i18n, useLanguage } from './i18n';
@@ -21,12 +22,12 @@ function language(): Language {
 }
 
 /** Formatters are slow to build, and a list asks for the same one on every card. */
-function momentText(iso: string, options: Intl.DateTimeFormatOptions, inLanguage = language()): string {
-  const { locale } = LANGUAGES[inLanguage];
+function momentText(iso: string, options: Intl.DateTimeFormatOptions): string {
+  const { locale } = LANGUAGES[language()];
   const key = locale + JSON.stringify(options);
   const formatter = formatters.get(key) ?? new Intl.DateTimeFormat(locale, options);
   formatters.set(key, formatter);
-  return localDigits(formatter.format(new Date(iso)), inLanguage);
+  return digitsText(formatter.format(new Date(iso)));
 }
 
 /** The language's digits, ungrouped: for years and the like. */
@@ -58,11 +59,11 @@ export function timeText(time: string): string {
 }
 
 /** "Sun, 28 Mar 2027, 6:00 pm" for an instant, in the given zone or else the device's. */
-export function dateTimeText(instant: string, timeZone?: string): string {
+export function dateTimeText(instant: string, timeZone = ''): string {
+  const [date = '', time = ''] = wallClockIn(timeZone, new Date(instant)).split('T');
   const names = LANGUAGES[language()].dateNames;
-  const day = { weekday: names, day: 'numeric', month: names, year: 'numeric' } as const;
-  const time = momentText(instant, { hour: '2-digit', minute: '2-digit', hourCycle: 'h23', timeZone }, 'en');
-  return `${momentText(instant, { ...day, timeZone })}, ${timeText(time)}`;
+  const day = { weekday: names, day: 'numeric', month: names, year: 'numeric', timeZone: 'UTC' } as const;
+  return `${momentText(date, day)}, ${timeText(time)}`;
 }
 
 /** "5 minutes ago" or "in 3 days". */

@@ -39,8 +39,8 @@ export function FieldShell({
   return (
     <View ref={shell} style={styles.shell}>
       {!!label && (
-        <Row>
-          <Text variant="strong" style={styles.fill}>
+        <Row wrap spread style={styles.head}>
+          <Text variant="strong" style={styles.label}>
             {label}
           </Text>
           {optional && (
@@ -68,4 +68,9 @@ export function FieldShell({
   );
 }
 
-const styles = StyleSheet.create({ shell: { gap: 7 }, fill: { flex: 1 } });
+const styles = StyleSheet.create({
+  shell: { gap: 7 },
+  head: { rowGap: 0 },
+  label: { flexShrink: 1 },
+  fill: { flex: 1 },
+});

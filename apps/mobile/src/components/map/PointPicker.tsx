@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { useMyLocation } from '@/hooks/map/useMyLocation';
 import { usePlaceChange } from '@/hooks/map/usePlaceChange';
 import { useMe } from '@/hooks/session/useMe';
+import { LocationProblem } from './LocationProblem';
 import { PickOnMapButton } from './PickOnMapButton';
 import { PointSummary } from './PointSummary';
 
@@ -74,9 +75,9 @@ export function PointPicker({ label, value, onChange, rounded = false, ...place 
           </Row>
         )}
         {location.problem && (
-          <Text role="alert" color="warning">
+          <LocationProblem denied={location.problem === 'denied'}>
             {t(`problem.${location.problem}`)}
-          </Text>
+          </LocationProblem>
         )}
       </Column>
     </Card>

@@ -2,11 +2,11 @@ import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { LocationProblem } from '@/components/map/LocationProblem';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { Column, Row } from '@/components/ui/Layout';
-import { Note } from '@/components/ui/Note';
 import { Text } from '@/components/ui/Text';
 import { useLocationAccess } from '@/hooks/session/useLocationAccess';
 
@@ -36,9 +36,9 @@ export function LocationOffer(): ReactNode {
         </Column>
       </Row>
       {search === 'failed' && (
-        <Note alert tone="warning">
+        <LocationProblem denied={status !== 'granted'}>
           {t(status === 'granted' ? 'locationMissing' : 'locationDenied')}
-        </Note>
+        </LocationProblem>
       )}
       <Button
         small

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { digitsText } from '@/config/format';
+import { useLanguage } from '@/config/i18n';
+import { localDigits } from '@/config/languages';
 import { makeStyles, useTints } from '@/theme/makeStyles';
 import type { Tone } from '@/theme/themes';
 import { Icon, type IconName } from './Icon';
@@ -33,6 +34,7 @@ export function IconButton({
   disabled,
 }: Props): ReactNode {
   const styles = useStyles();
+  const { language } = useLanguage();
   const tints = useTints();
   const ink = disabled ? 'faint' : (tone ?? (plain ? 'muted' : 'text'));
   return (
@@ -50,7 +52,7 @@ export function IconButton({
       {!!badge && (
         <View aria-hidden style={styles.badge}>
           <Text variant="tag" color="onRed" maxFontSizeMultiplier={1}>
-            {digitsText(badge > 99 ? '99+' : badge)}
+            {localDigits(badge > 99 ? '99+' : String(badge), language)}
           </Text>
         </View>
       )}

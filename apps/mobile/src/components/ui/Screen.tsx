@@ -1,9 +1,10 @@
 import type { Href } from 'expo-router';
 import { type ReactNode, type Ref, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack } from '@/platform/go-back';
+import { KeyboardSpace } from '@/platform/KeyboardSpace';
 import { makeStyles } from '@/theme/makeStyles';
 import { FadeIn } from './FadeIn';
 import { IconButton } from './IconButton';
@@ -46,7 +47,7 @@ export function Screen({
     [top, bottom, left, right, tab],
   );
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    <KeyboardSpace spare={tab ? 0 : bottom} style={styles.page}>
       <View role="main" style={[styles.column, safe]}>
         {header === undefined ? <TopBar {...bar} /> : header}
         <FadeIn style={styles.fill}>
@@ -65,7 +66,7 @@ export function Screen({
         </FadeIn>
         {!!footer && <View style={styles.footer}>{footer}</View>}
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardSpace>
   );
 }
 

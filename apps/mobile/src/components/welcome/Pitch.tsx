@@ -32,8 +32,8 @@ export function Pitch(): ReactNode {
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
-  pitch: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+const useStyles = makeStyles(({ colors, space }) => ({
+  pitch: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingTop: space.md },
   accent: { color: colors.red },
   lead: { maxWidth: 340 },
 }));

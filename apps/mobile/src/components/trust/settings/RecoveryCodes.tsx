@@ -10,13 +10,17 @@ import { useAccount } from '@/hooks/trust/useAccount';
 import { copyText } from '@/platform/clipboard';
 import { goBack } from '@/platform/go-back';
 import { saveFile } from '@/platform/save-file';
+import { toast } from '@/platform/toast';
 
 /** New codes, shown this once. */
 export function RecoveryCodes({ codes }: { codes: string[] }): ReactNode {
   const { t } = useTranslation('trust');
   const username = useAccount().data?.username ?? '';
   const text = [t('recovery.fileHeading', { username }), ...codes].join('\n');
-  const save = (): void => void saveFile({ name: 'recovery-codes.txt', text, mimeType: 'text/plain' });
+  const save = (): void =>
+    void saveFile({ name: 'recovery-codes.txt', text, mimeType: 'text/plain' }).catch(() =>
+      toast.error(t('recovery.notSaved')),
+    );
   return (
     <Screen
       title={t('recovery.title')}
