@@ -2,9 +2,10 @@ import { createHash } from 'node:crypto';
 import * as WebBrowser from 'expo-web-browser';
 import { router, Slot, Stack } from 'expo-router';
 import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
-import { Text } from 'react-native';
+import { Platform, Text } from 'react-native';
 
-import { finishSignIn } from '@/api/sign-in';
+import { signOut } from '@/api/session';
+import en from '@/locales/en/session.json';
 import { closeCache } from '@/store/query-cache';
 
 import { scriptServer } from './token-server';
@@ -24,7 +25,7 @@ jest.mock('expo-constants', () => ({
   ...jest.requireActual('expo-constants'),
   default: { executionEnvironment: 'standalone', expoConfig: { scheme: 'communitynetwork' } },
 }));
-jest.mock('@/platform/crash-reports', () => ({ startCrashReports: jest.fn() }));
+jest.mock('@/platform/crash-reports', () => ({ startCrashReports: jest.fn(), reportError: jest.fn() }));
 
 const ROUTES = {
   _layout: require('../app/_layout'),
@@ -36,21 +37,32 @@ const ROUTES = {
   '(member)/requests/[id]': () => <Text>Request</Text>,
 };
 
+const browser = jest.mocked(WebBrowser.openAuthSessionAsync);
+
+/** Gives the query of the page that the system's browser was asked to show. */
+async function pressSignIn() {
+  browser.mockClear();
+  fireEvent.press(await screen.findByRole('button', { name: 'Sign in' }));
+  await waitFor(() => expect(browser).toHaveBeenCalled());
+  return new URL(browser.mock.lastCall![0]).searchParams;
+}
+
 afterAll(closeCache);
 
 test('a link opened while signed out leads through the system browser to its screen, above Home', async () => {
   const server = scriptServer();
-  let asked = new URLSearchParams();
-  jest.mocked(WebBrowser.openAuthSessionAsync).mockImplementation(async (url) => {
-    asked = new URL(url).searchParams;
-    return { type: 'success', url: `${asked.get('redirect_uri')}?code=one-time&state=${asked.get('state')}` };
-  });
+  let close = (_result: WebBrowser.WebBrowserAuthSessionResult) => {};
+  browser.mockReturnValue(new Promise((resolve) => (close = resolve)));
   renderRouter(ROUTES, { initialUrl: '/requests/7' });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Sign in' }));
+  const asked = await pressSignIn();
+  const answer = `?code=one-time&state=${asked.get('state')}`;
+  await act(async () => {
+    // Android hands the same redirect to the router as well.
+    if (Platform.OS === 'android') router.navigate(`/auth${answer}`);
+    close({ type: 'success', url: asked.get('redirect_uri') + answer });
+  });
   await waitFor(() => expect(screen).toHavePathname('/requests/7'));
-  // Android hands the same redirect to the router as well.
-  await finishSignIn({ code: 'one-time', state: asked.get('state')! });
 
   expect(server.grants).toMatchObject([{ code: 'one-time', redirect_uri: 'communitynetwork://auth' }]);
   const challenge = createHash('sha256').update(server.grants[0]!.code_verifier!).digest('base64url');
@@ -60,4 +72,19 @@ test('a link opened while signed out leads through the system browser to its scr
   });
   act(() => router.back());
   expect(screen).toHavePathname('/');
+});
+
+test('a redirect that starts the app anew finishes the sign-in, and a forged one does not', async () => {
+  const server = scriptServer();
+  await signOut();
+  browser.mockResolvedValue({ type: 'dismiss' } as never);
+  const first = renderRouter(ROUTES, { initialUrl: '/auth?code=forged&state=guessed' });
+  expect(await screen.findByText(en.errors.signIn)).toBeOnTheScreen();
+  const state = (await pressSignIn()).get('state');
+  first.unmount();
+
+  renderRouter(ROUTES, { initialUrl: `/auth?code=second&state=${state}` });
+  await waitFor(() => expect(screen).toHavePathname('/'));
+  expect(server.grants.flatMap(({ code }) => code ?? [])).toEqual(['second']);
+  expect(router.canGoBack()).toBe(false);
 });

@@ -23,7 +23,8 @@ const FIRST_SCREEN: Partial<Record<Stage, string>> = {
 interface Branch {
   path?: string;
   params?: object;
-  state?: { index?: number; routes: readonly Branch[] };
+  /** Among params, it may instead be a query's own `state`, as in the sign-in redirect. */
+  state?: { index?: number; routes?: readonly Branch[] };
 }
 
 /**
@@ -31,7 +32,7 @@ interface Branch {
  * app ends a chain of states, and one that came later ends a chain of params.
  */
 function linkBehind({ path, params, state }: Branch): string | undefined {
-  const next = state?.routes.at(state.index ?? -1) ?? params;
+  const next = state?.routes?.at(state.index ?? -1) ?? params;
   return path ?? (next && linkBehind(next));
 }
 
