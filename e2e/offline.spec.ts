@@ -39,9 +39,9 @@ async function recordsOf(server: TestServer, community: DemoCommunity): Promise<
   };
 }
 
-/** Opens a screen and lets its calls finish. Gives the first id of each list that it fetched. */
+/** Opens a screen and lets its calls finish. Gives the start of each list that it fetched, as JSON, up to its first id. */
 async function open(page: Page, path: string): Promise<string[]> {
-  const replies: Promise<{ items?: { id?: string }[]; pageSize?: number } | undefined>[] = [];
+  const replies: Promise<{ pageSize?: number } | undefined>[] = [];
   const listen = (request: Request) =>
     request.url().includes('/api/') &&
     replies.push(
@@ -56,7 +56,8 @@ async function open(page: Page, path: string): Promise<string[]> {
   for (let seen = -1; seen < replies.length; await page.waitForTimeout(QUIET_MS))
     seen = (await Promise.all(replies)).length;
   page.off('request', listen);
-  return (await Promise.all(replies)).flatMap((body) => (body?.pageSize && body.items?.[0]?.id) || []);
+  const lists = (await Promise.all(replies)).filter((body) => body?.pageSize);
+  return lists.flatMap((body) => JSON.stringify(body).match(/"items":\[\{[^{]*?"id":"[^"]+"/) ?? []);
 }
 
 async function isForm(page: Page): Promise<boolean> {
@@ -88,17 +89,17 @@ test('With the network cut, every list and record shows its cached copy and ever
 
     for (const route of PATHS) {
       const path = route.replace(/\[\w+\]/, records[route.split('/')[1] ?? ''] ?? 'unknown');
-      const firstIds = await open(page, path);
+      const listStarts = await open(page, path);
       if (await isForm(page)) {
         forms.push(path);
         await page.context().setOffline(true);
         await expect.soft(shown('Connect to post'), path).toBeVisible();
         await expect.soft(page.locator('main :read-write:visible'), path).toHaveCount(0);
         await page.context().setOffline(false);
-      } else if (firstIds.length > 0 || path !== route) {
+      } else if (listStarts.length > 0 || path !== route) {
         cached.push(path);
         const stored = expect.poll(() => page.evaluate(() => Object.values(localStorage).join()), path);
-        for (const id of firstIds) await stored.toContain(id);
+        for (const start of listStarts) await stored.toContain(start);
         if (path !== route) await stored.toMatch(new RegExp(`"queryKey":[^{]*${basename(path)}`));
       }
     }
