@@ -44,13 +44,19 @@ const inline = (tag: string, kind: string, text?: string): string =>
 const prose = (tag: string, text?: string): string =>
   text ? `<${tag} class="story" dir="auto">${shown(text)}</${tag}>` : '';
 
+/** Text that is mostly in Arabic or Hebrew script runs from the right. */
+function directionOf(texts: unknown[]): string {
+  const count = (letters: RegExp): number => texts.join('').match(letters)?.length ?? 0;
+  return 2 * count(RIGHT_TO_LEFT) > count(/\p{L}/gu) ? 'rtl' : 'ltr';
+}
+
 function entryHtml({ title, subtitle, dates, summary, highlights = [] }: CvEntry): string {
   const bullets = highlights.map((line) => `<li><bdi>${shown(line)}</bdi></li>`).join('');
   const isLong = [summary, ...highlights].join('').length > LONG_ENTRY;
   return `<article${isLong ? ' class="long"' : ''}>
 <div class="line">${inline('h3', 'title', title)}${inline('p', 'dates', dates)}</div>
 ${inline('p', 'subtitle', subtitle)}${prose('p', summary)}
-${bullets && `<ul class="story" dir="auto">${bullets}</ul>`}
+${bullets && `<ul class="story" dir="${directionOf(highlights)}">${bullets}</ul>`}
 </article>`;
 }
 
@@ -62,19 +68,12 @@ function sectionHtml({ heading, entries, tags }: CvSection): string {
 ${entries.map(entryHtml).join('')}${chips && `<ul class="tags">${chips}</ul>`}</section>`;
 }
 
-/** A CV written mostly in Arabic or Hebrew script runs from the right. A name alone does not turn it. */
-function directionOf({ sections }: Cv): string {
-  const written = sections
-    .flatMap(({ entries }) => entries.flatMap((entry) => Object.values(entry)))
-    .join('');
-  const count = (letters: RegExp): number => written.match(letters)?.length ?? 0;
-  return 2 * count(RIGHT_TO_LEFT) > count(/\p{L}/gu) ? 'rtl' : 'ltr';
-}
-
 /** The CV as a page to print. It has no script or link and fetches nothing; the device's fonts draw every script. */
 export function cvHtml(cv: Cv): string {
+  // A name alone does not turn the page.
+  const written = cv.sections.flatMap(({ entries }) => entries.flatMap((entry) => Object.values(entry)));
   return `<!doctype html>
-<html lang="${escaped(cv.language)}" dir="${directionOf(cv)}">
+<html lang="${escaped(cv.language)}" dir="${directionOf(written)}">
 <head><meta charset="utf-8"><title>${escaped(cv.name)}</title><style>${STYLE}</style></head>
 <body>
 <header>${inline('h1', 'name', cv.name)}${inline('p', 'headline', cv.headline)}

@@ -186,8 +186,8 @@ describe('the CV', () => {
 
   it('runs from the right when it is written in Arabic, and keeps C++ in order there', () => {
     const html = cvHtml(cvOf('مهندس برمجيات لغة C++'));
-    expect([html.includes('dir="rtl"'), html.includes('C++\u200E')]).toEqual([true, true]);
-    expect(cvHtml({ ...cvOf('Nila'), name: 'محمد عبد الله' })).toContain('dir="ltr"');
+    expect([html.includes('lang="en" dir="rtl"'), html.includes('C++\u200E')]).toEqual([true, true]);
+    expect(cvHtml({ ...cvOf('Nila'), name: 'محمد عبد الله' })).toContain('lang="en" dir="ltr"');
   });
 
   it('keeps markup as text', () => {
