@@ -29,7 +29,7 @@ export default function BloodTab(): ReactNode {
         header={
           <>
             <MedicalDisclaimer />
-            <Row>
+            <Row wrap>
               <Button grow label={t('find')} onPress={() => router.push('/donors')} />
               <Button grow variant="tinted" label={t('post')} onPress={() => router.push('/requests/new')} />
             </Row>

@@ -31,7 +31,7 @@ export function NeedScreen({ need }: { need: RequestDetail }): ReactNode {
   const donors = useMatchingDonors(need);
   const reload = useLiveNeed(need.id, own);
   const nextStep = own ? (
-    <Row>
+    <Row wrap>
       <CloseButtons id={need.id} />
     </Row>
   ) : (

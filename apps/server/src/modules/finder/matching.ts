@@ -4,9 +4,10 @@ import type { Circle } from '@community/domain/search';
 import { z } from 'zod';
 import type { Context } from '#platform/context';
 import type { Window } from '#platform/paging';
+import type { Shape, Values } from './shapes';
 import { asBitString, bitsOf } from './signature';
 import { chordOf, onSphere, tilesUnder } from './sphere';
-import { runShape, type Probe, type Shape, type Values } from './statements';
+import { runShape, type Probe } from './statements';
 import { anyCode, codeOf, type TermQuery } from './terms';
 
 /** Which donors are wanted. A search, a request's list and its alerts are all one of these. */

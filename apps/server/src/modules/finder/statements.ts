@@ -1,47 +1,20 @@
-import { EARTH_RADIUS_KM } from '@community/domain/core';
-import { sql, type CompiledQuery, type RawBuilder } from 'kysely';
-import { notBlocked } from '#modules/members';
+import { sql, type CompiledQuery } from 'kysely';
 import { runPrepared } from '#platform/database/prepared';
 import type { Db } from '#platform/database/tables';
-import { broadPoolOf, inPool, type Pool } from './tables';
-
-type Sql = RawBuilder<unknown>;
-
-/** All that changes a statement's text. */
-export interface Shape {
-  /** `cityOnly` is a city's donors who have no point. */
-  scope: 'circle' | 'cityOnly' | 'city' | 'anywhere';
-  /** `walk` reads donors in order, `lookUp` finds them by their terms and sorts, and `probe` tries a short walk. */
-  method: 'walk' | 'lookUp' | 'probe';
-  pool: Pool;
-  size: number;
-  /** The optional conditions in use. */
-  uses: (keyof typeof CONDITIONS)[];
-  /** A `count` takes any donors who fit, in no order. */
-  output: 'cards' | 'ids' | 'count';
-}
-
-const SLOT_TYPES = {
-  memberId: 'uuid',
-  ownerId: 'uuid',
-  now: 'timestamptz',
-  bloodGroup: 'text',
-  except: 'uuid[]',
-  exact: 'tsquery',
-  rough: 'tsquery',
-  region: 'tsquery',
-  groups: 'tsquery',
-  bits: 'varbit',
-  eitherBits: 'varbit[]',
-  cityKey: 'text',
-  centre: 'cube',
-  chord: 'float8',
-  afterMetres: 'int',
-  afterStaleness: 'smallint',
-  afterId: 'uuid',
-};
-type Slot = keyof typeof SLOT_TYPES;
-export type Values = Partial<Record<Slot, unknown>>;
+import {
+  CHORD,
+  mayFit,
+  METRES,
+  NO_METRES,
+  slot,
+  wanted,
+  WITHIN,
+  type Shape,
+  type Slot,
+  type Sql,
+  type Values,
+} from './shapes';
+import { broadPoolOf, inPool } from './tables';
 
 export interface Probe {
   gave_up: boolean;
@@ -57,51 +30,15 @@ const PROBE_CREDIT = 5;
 /** Reading one row, or entering one cell, costs about as much as passing this many signatures. */
 const ROW_COST = 12;
 
-/** A parameter. The subquery hides its value from the planner, which then keeps one plan for the statement. */
-const slot = (name: Slot): Sql => sql`(select ${name}::${sql.raw(SLOT_TYPES[name])})`;
-
-const CONDITIONS = {
-  ready: sql`ready_at <= ${slot('now')}`,
-  bloodGroup: sql`blood_group = ${slot('bloodGroup')}`,
-  wantsAlerts: sql`wants_alerts`,
-  except: sql`member_id <> all (${'except'}::uuid[])`,
-  owner: notBlocked('ownerId' satisfies Slot, 'member_id'),
-  details: sql`terms @@ ${slot('exact')}`,
-};
-
-const CHORD = sql`(point <-> ${slot('centre')})`;
-/** Whole metres, so that places which are equally far compare as equal. */
-const METRES = sql`round(${sql.lit(2000 * EARTH_RADIUS_KM)} * asin(least(1, ${CHORD} / 2)))::int`;
-const NO_METRES = sql`null::int`;
-
 /**
  * No limit, but the planner cannot know that. So it takes the plan that starts soonest, an ordered index scan,
  * and moves no outer condition inside. Left to its estimates, it would sort a whole city to find 20 donors.
  */
 const LAZILY = sql`limit (select null::int)`;
 
-const WITHIN = {
-  circle: sql`${CHORD} <= ${slot('chord')}`,
-  cityOnly: sql`spot = ${slot('cityKey')}`,
-  city: sql`city_key = ${slot('cityKey')}`,
-  anywhere: sql`true`,
-};
-
-function wanted({ uses }: Shape): Sql {
-  const unblocked = notBlocked('memberId' satisfies Slot, 'member_id');
-  return sql.join([unblocked, ...uses.map((name) => CONDITIONS[name])], sql` and `);
-}
-
 function columnsOf({ output }: Shape): Sql {
   const card = sql`, card::text, ties, coalesce(ready_at <= ${slot('now')}, false) as ready`;
   return sql`staleness, member_id ${output === 'cards' ? card : sql``}`;
-}
-
-/** Whether a donor could be wanted, going by her index entry alone. */
-function mayFit({ pool, uses }: Shape): Sql {
-  return sql`(${sql.raw(inPool(pool))} and ${uses.includes('bloodGroup') ? CONDITIONS.bloodGroup : sql`true`}
-    and signature & ${slot('bits')} = ${slot('bits')} and (${slot('eitherBits')} is null
-      or exists (select from unnest(${slot('eitherBits')}) bits where signature & bits = bits)))`;
 }
 
 /** What the index lacks of a donor named `listed`. */
