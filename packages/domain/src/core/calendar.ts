@@ -36,8 +36,8 @@ export function isTimeZone(name: string): boolean {
 }
 
 /** The zone, or undefined for the device's own where an old phone lacks it, such as `Europe/Kyiv`, and would throw. */
-export function knownZone(timeZone?: string): string | undefined {
-  return timeZone && isTimeZone(timeZone) ? timeZone : undefined;
+function knownZone(timeZone: string): string | undefined {
+  return isTimeZone(timeZone) ? timeZone : undefined;
 }
 
 /** What the clocks of a zone show at an instant. */

@@ -8,13 +8,14 @@ import { Column, Row } from '@/components/ui/Layout';
 import { ListCard } from '@/components/ui/ListCard';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
-import { clocksDiffer, KIND_ICONS, timeIn, zoneCity } from './wording';
+import { dateTimeText } from '@/config/format';
+import { clocksDiffer, KIND_ICONS, zoneCity } from './wording';
 
 const COVER_SIZE = 44;
 
 export function EventCard({ event }: { event: EventSummary }): ReactNode {
   const { t } = useTranslation('events');
-  const start = timeIn(event.timeZone, event.startAt);
+  const start = dateTimeText(event.startAt, event.timeZone);
   return (
     <ListCard
       title={event.title}

@@ -1,4 +1,4 @@
-import { knownZone, wallClockIn } from '@community/domain/core';
+import { wallClockIn } from '@community/domain/core';
 import type { EventKind, EventSummary } from '@community/domain/events';
 import type { IconName } from '@/components/ui/Icon';
 import { dateTimeText, timeText } from '@/config/format';
@@ -21,12 +21,9 @@ export function clocksDiffer({ startAt, endAt, timeZone }: EventSummary): boolea
   );
 }
 
-/** An old phone may not know the zone, and then shows its own time. */
-export const timeIn = (zone: string, instant: string): string => dateTimeText(instant, knownZone(zone));
-
 /** From start to end in one zone. The day is repeated only if it changes. */
 export function spanText({ startAt, endAt }: EventSummary, zone: string): string {
   const [endDay = '', endTime = ''] = wallClockIn(zone, new Date(endAt)).split('T');
   const sameDay = wallClockIn(zone, new Date(startAt)).startsWith(endDay);
-  return `${timeIn(zone, startAt)} – ${sameDay ? timeText(endTime) : timeIn(zone, endAt)}`;
+  return `${dateTimeText(startAt, zone)} – ${sameDay ? timeText(endTime) : dateTimeText(endAt, zone)}`;
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { EventFacts } from '@/components/events/EventFacts';
 import { GoingToggle } from '@/components/events/GoingToggle';
 import { OrganiserActions } from '@/components/events/OrganiserActions';
-import { KIND_ICONS, timeIn } from '@/components/events/wording';
+import { KIND_ICONS } from '@/components/events/wording';
 import { Photo } from '@/components/photos/Photo';
 import { WithPost } from '@/components/posts/WithPost';
 import { ReportAction } from '@/components/trust/ReportAction';
@@ -16,6 +16,7 @@ import { Pill } from '@/components/ui/Pill';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { dateTimeText } from '@/config/format';
 import { serverUrl } from '@/config/server';
 import { type KeptEvent, useLiveEvent } from '@/hooks/events/useLiveEvent';
 import { useMe } from '@/hooks/session/useMe';
@@ -35,7 +36,7 @@ export default function EventScreen(): ReactNode {
 function Details({ event, onRetry }: { event: KeptEvent; onRetry?: () => void }): ReactNode {
   const { t } = useTranslation('events');
   const mine = useMe().id === event.ownerId;
-  const message = `${event.title}\n${timeIn(event.timeZone, event.startAt)}\n${event.venue}, ${event.city}`;
+  const message = `${event.title}\n${dateTimeText(event.startAt, event.timeZone)}\n${event.venue}, ${event.city}`;
   const actions = (
     <>
       <IconButton
