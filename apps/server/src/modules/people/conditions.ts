@@ -96,7 +96,7 @@ export function textConditions(typed: string, known: Known): Ways {
       wholeName(each(inName)),
       each(inName),
       each((word) => anywhere(whole, word)),
-      wholeName(each(startsName)),
+      words.length > 1 ? wholeName(each(startsName)) : NOBODY,
       each(startsName),
       each(startsAny),
     ],
