@@ -39,6 +39,7 @@ export const tour: Tour = async ({ server, openAs, look }) => {
 
   const own = await openAs(poster, `/jobs/${job.id}`);
   await expect(own.getByRole('button', { name: 'Close job' })).toBeVisible();
+  await expect(own.getByRole('button', { name: 'Delete job' })).toBeInViewport();
   await look(own, 'own');
   await own.getByRole('button', { name: 'Candidates' }).click();
   await own.getByRole('button', { name: 'Invite', exact: true }).first().click();

@@ -13,8 +13,7 @@ import { usePosterActions } from '@/hooks/jobs/usePosterActions';
 
 export function PosterActions({ job }: { job: JobSummary }): ReactNode {
   const { t } = useTranslation('jobs');
-  const { toggle, remove } = usePosterActions(job);
-  const [asking, setAsking] = useState(false);
+  const { toggle } = usePosterActions(job);
   const count = useInterest(job.id).data?.count;
   return (
     <>
@@ -43,8 +42,18 @@ export function PosterActions({ job }: { job: JobSummary }): ReactNode {
             onPress={() => toggle.run()}
           />
         )}
-        <IconButton icon="trash-outline" label={t('owner.delete')} onPress={() => setAsking(true)} />
       </Row>
+    </>
+  );
+}
+
+export function DeleteJobAction({ job }: { job: JobSummary }): ReactNode {
+  const { t } = useTranslation('jobs');
+  const { remove } = usePosterActions(job);
+  const [asking, setAsking] = useState(false);
+  return (
+    <>
+      <IconButton icon="trash-outline" label={t('owner.delete')} onPress={() => setAsking(true)} />
       <ConfirmSheet
         open={asking}
         onClose={() => setAsking(false)}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ApplyButton } from '@/components/jobs/ApplyButton';
 import { JobFacts } from '@/components/jobs/JobFacts';
-import { PosterActions } from '@/components/jobs/PosterActions';
+import { DeleteJobAction, PosterActions } from '@/components/jobs/PosterActions';
 import { WithPost } from '@/components/posts/WithPost';
 import { ReportAction } from '@/components/trust/ReportAction';
 import { QueryState } from '@/components/ui/QueryState';
@@ -22,7 +22,7 @@ export default function JobScreen(): ReactNode {
       {(job) => (
         <Screen
           {...bar}
-          actions={!isMine && <ReportAction targetType="job" targetId={id} />}
+          actions={isMine ? <DeleteJobAction job={job} /> : <ReportAction targetType="job" targetId={id} />}
           footer={!isMine && job.status === 'open' && <ApplyButton job={job} />}
         >
           <QueryState query={query}>
