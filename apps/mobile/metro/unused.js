@@ -1,11 +1,17 @@
+const onPhones = ({ platform }) => platform !== 'web';
+const inProduction = ({ dev }) => !dev;
+
 /**
  * Metro bundles all that a library's index exports. These are the parts that nothing here calls, as
- * [importer, import, platforms]. Each resolves to an empty module, so delete its line before using one.
+ * [importer, import, when]. Each resolves to an empty module, so delete its line before using one, and
+ * check its line when you upgrade a library. Metro resolves an import once for a whole folder, so no other
+ * file beside the importer may need it.
  */
 const UNUSED = [
   [/expo-router/, /^expo-symbols$/],
   [/react-native-paper/, /MaterialCommunityIcons$/],
   [/react-native-qrcode-svg/, /^react-native-svg\/css$/],
+  [/react-native-svg\/.*\/(ReactNativeSVG|elements)\.[jt]s$/, /^\.\/(xml$|elements\/filters)/],
 
   [/node_modules\/zod\//, /\/locales\/index\.c?js$/],
   [
@@ -16,9 +22,18 @@ const UNUSED = [
 
   // Only the bottom sheet and its gestures use Reanimated, and they have no layout animations.
   [/reanimated\/.*layoutReanimation\/index\./, /^\.\/default(Animations|Transitions)/],
-  [/reanimated\/(src|lib\/module)\/index\./, /screenTransition|PerformanceMonitor|jestUtils/],
-  [/reanimated\/.*\/AnimatedComponent\./, /layoutReanimation\/web/, ['android', 'ios']],
-  [/gesture-handler\/(src|lib\/module)\/index\./, /components\/(DrawerLayout|Swipeable|Pressable)/],
+  [
+    /reanimated\/(src|lib\/module)\/index\./,
+    /screenTransition|PerformanceMonitor|jestUtils|interpolateColor/,
+  ],
+  [/reanimated\/.*\/(animation|hook)\/index\./, /^\.\/(decay|clamp|useFrameCallback|useAnimatedSensor)/],
+  [/reanimated\/.*\/AnimatedComponent\./, /layoutReanimation\/web/, onPhones],
+  [/react-native-reanimated/, /validate-worklets-version$/, inProduction],
+  [
+    /gesture-handler\/(src|lib\/module)\/index\./,
+    /components\/(DrawerLayout|Swipeable|Pressable|touchables)/,
+  ],
+  [/bottom-sheet\/(src|lib\/module)\/index\./, /components\/bottomSheet(Modal|Backdrop)/],
 
   // Sentry only sends errors: there is no `wrap`, tracing, replay or feedback, and one integration.
   [
@@ -34,14 +49,12 @@ const UNUSED = [
   [/@sentry-internal\/browser-utils\/.*esm\/index\.js$/, /^\.\/(?!getNativeImplementation)/],
   [
     /@sentry\/core\/.*esm\/index\.js$/,
-    /^\.\/(integrations\/|server-runtime|trpc|tracing\/(openai|vercel|anthropic|google|lang))/,
+    /^\.\/(integrations\/|server-runtime|trpc|tracing\/(openai|vercel|anthropic|google|lang|idleSpan)|transports\/(offline|multi)|logs\/console|metrics\/public)/,
   ],
 ];
 
-exports.isUnused = (importer, name, platform) =>
+exports.isUnused = (name, { originModulePath, dev }, platform) =>
   UNUSED.some(
-    ([from, unused, platforms]) =>
-      unused.test(name) &&
-      from.test(importer.replaceAll('\\', '/')) &&
-      (platforms?.includes(platform) ?? true),
+    ([importer, unused, when = () => true]) =>
+      unused.test(name) && importer.test(originModulePath.replaceAll('\\', '/')) && when({ platform, dev }),
   );
