@@ -1,6 +1,7 @@
 import type { CallHours } from '@community/domain/donors';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { callHoursText } from '@/components/donor/wording';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
@@ -75,14 +76,16 @@ export function ContactLine({ kind, value, name, onOpen }: LineProps): ReactNode
     void openLink(`${scheme}:${value}`);
   };
   return (
-    <Row gap="xs">
-      <Column grow>
-        <Text variant={kind === 'phone' ? 'subheading' : 'cardTitle'} selectable>
-          {value}
-        </Text>
-      </Column>
-      <IconButton icon="copy-outline" label={t(copy)} onPress={() => void copyText(value)} />
-      <IconButton icon={icon} tone="success" label={t(open, { name })} onPress={use} />
+    <Row wrap spread gap="xs">
+      <Text variant={kind === 'phone' ? 'subheading' : 'cardTitle'} selectable style={styles.value}>
+        {value}
+      </Text>
+      <Row gap="xs">
+        <IconButton icon="copy-outline" label={t(copy)} onPress={() => void copyText(value)} />
+        <IconButton icon={icon} tone="success" label={t(open, { name })} onPress={use} />
+      </Row>
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ value: { flexShrink: 1 } });

@@ -52,7 +52,8 @@ const useStyles = makeStyles(({ colors, tones, radius, space, size }) => ({
     backgroundColor: colors.input,
     boxShadow: `0 10px 30px -12px ${colors.backdrop}`,
   },
-  good: { borderColor: tones.success.border },
+  // It lies over the top bar, where Back must still work.
+  good: { borderColor: tones.success.border, pointerEvents: 'none' },
   bad: { borderColor: tones.red.border },
   words: { flex: 1 },
 }));
