@@ -1,4 +1,4 @@
-import { canGive, donorGroupsFor, type BloodGroup } from '@community/domain/blood';
+import { canGive, type BloodGroup } from '@community/domain/blood';
 import { PAGE_SIZE, recordId } from '@community/domain/core';
 import type { Circle } from '@community/domain/search';
 import { z } from 'zod';
@@ -97,15 +97,10 @@ async function tryWalk(ctx: Context, shape: Shape, values: Values): Promise<Prob
 }
 
 function lookUp<Row>(ctx: Context, criteria: Criteria, shape: Shape, values: Values): Promise<Row[]> {
-  const { details, bloodGroup, patient } = criteria;
+  const rough = criteria.details?.rough;
   const place = placeCodes(criteria, shape.scope);
-  const groups = bloodGroup ? [bloodGroup] : donorGroupsFor(patient ?? 'AB+');
-  const indexed = {
-    rough: details?.rough,
-    region: place ? anyCode(place).rough : details?.rough,
-    groups: anyCode(groups.map((group) => codeOf('group', group))).rough,
-  };
-  return runShape(ctx.db, { ...shape, method: 'lookUp' }, { ...values, ...indexed });
+  const region = place ? anyCode(place).rough : rough;
+  return runShape(ctx.db, { ...shape, method: 'lookUp' }, { ...values, rough, region });
 }
 
 /** Common details turn up on a short walk; rare ones are looked up. Either way the answer is the same. */

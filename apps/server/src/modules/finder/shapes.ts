@@ -28,7 +28,6 @@ const SLOT_TYPES = {
   exact: 'tsquery',
   rough: 'tsquery',
   region: 'tsquery',
-  groups: 'tsquery',
   bits: 'varbit',
   eitherBits: 'varbit[]',
   cityKey: 'text',

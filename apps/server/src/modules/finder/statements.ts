@@ -24,9 +24,9 @@ export interface Probe {
 }
 
 /** A probe may pass this many signatures for each donor that it finds. Where they are scarcer, a look-up is quicker. */
-const PROBE_PACE = 300;
+const PROBE_PACE = 600;
 /** It starts as if it had found this many. */
-const PROBE_CREDIT = 5;
+const PROBE_CREDIT = 3;
 /** Reading one row, or entering one cell, costs about as much as passing this many signatures. */
 const ROW_COST = 12;
 
@@ -117,20 +117,13 @@ function probe(shape: Shape): Sql {
 /** `offset 0` keeps the other conditions away from the scan, which leaves it only an index on terms. */
 function lookUp(shape: Shape): Sql {
   const inCircle = shape.scope === 'circle';
-  const broad = broadPoolOf(shape.pool);
-  // As conditions of their own, these cost the index a third of what they would inside `rough`.
-  const sought: Slot[] = ['rough'];
-  if (shape.scope !== 'anywhere') sought.push('region');
-  if (broad !== 'onlyAB+' && (broad !== shape.pool || shape.uses.includes('bloodGroup')))
-    sought.push('groups');
-  const indexed = sql.join(
-    sought.map((name) => sql`word_starts(terms) @@ ${slot(name)}`),
-    sql` and `,
-  );
+  // As a condition of its own, the region costs the index a third of what it would inside `rough`.
+  const region = shape.scope === 'anywhere' ? sql`true` : sql`word_starts(terms) @@ ${slot('region')}`;
+  const indexed = sql`word_starts(terms) @@ ${slot('rough')} and ${region}`;
   const place = sql`${inCircle ? METRES : sql`${slot('afterMetres')}`}, staleness, member_id`;
   return sql`
     select ${inCircle ? METRES : NO_METRES} as metres, ${columnsOf(shape)}
-    from (select * from donor_listings where ${indexed} and ${sql.raw(inPool(broad))} offset 0) candidate
+    from (select * from donor_listings where ${indexed} and ${sql.raw(inPool(broadPoolOf(shape.pool)))} offset 0) candidate
     where ${WITHIN[shape.scope]} and ${sql.raw(inPool(shape.pool))} and ${wanted(shape)}
       and (${place}) > (${slot('afterMetres')}, ${slot('afterStaleness')}, ${slot('afterId')})
     ${shape.output === 'count' ? sql`` : sql`order by metres, staleness, member_id`} limit ${sql.lit(shape.size)}`;

@@ -61,7 +61,6 @@ export function termsOf(
     [
       ...codes,
       codeOf('country', donor.country),
-      codeOf('group', donor.bloodGroup),
       ...(donor.geo ? [codeOf('tile', tileOf(donor.geo))] : []),
       ...(donor.hasPhone ? [codeOf('phone', '')] : []),
       ...donor.languages.map((language) => codeOf('language', languageKey(language))),
