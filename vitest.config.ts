@@ -1,5 +1,5 @@
 import { defineConfig } from 'vitest/config';
-import { QUICK_WASM } from './apps/server/testing/quick-wasm';
+import { QUICK_WASM } from './apps/server/testing/quick-wasm.ts';
 
 const OUTSIDE = '**/*.outside.test.ts';
 

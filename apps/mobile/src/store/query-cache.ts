@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type Query } from '@tanstack/react-query';
 import { persistQueryClientRestore, persistQueryClientSubscribe } from '@tanstack/react-query-persist-client';
 
 import { isRefusal } from '@/api/errors';
@@ -25,6 +25,11 @@ export const queryClient = new QueryClient({
   },
 });
 
+/** A failed refresh is just when a copy is needed, unless the server said that the record is gone. */
+function isWorthKeeping({ state: { data, error } }: Query): boolean {
+  return data !== undefined && !(isRefusal(error) && error.status === 404);
+}
+
 let stopSaving = (): void => {};
 
 /** Fills the cache from the signed-in account's storage, and keeps that storage up to date. */
@@ -43,8 +48,7 @@ export async function openCache(): Promise<void> {
   await persistQueryClientRestore({ ...options, maxAge: 30 * DAY_MS }).catch(() => {});
   const unsubscribe = persistQueryClientSubscribe({
     ...options,
-    // By default a query whose last refresh failed is dropped, just when its copy is needed.
-    dehydrateOptions: { shouldDehydrateQuery: (query) => query.state.data !== undefined },
+    dehydrateOptions: { shouldDehydrateQuery: isWorthKeeping },
   });
   stopSaving = () => {
     open = false;

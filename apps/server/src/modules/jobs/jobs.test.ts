@@ -204,3 +204,17 @@ describe('expiry', () => {
     expect((await ok(later.patch(`/jobs/${id}`, { expiresAt: inDays(89) }))).status).toBe('open');
   });
 });
+
+it('finds the words that begin with a known skill, unless they mean something else', async () => {
+  const [poster, company] = [await server.member(), newWord()];
+  const titles = ['Graphic Designer', 'Salesman', 'রান্নার কাজ', 'JavaScript developer'];
+  for (const title of titles) await post(poster, { title, company });
+  const titlesFor = async (q: string): Promise<string[]> =>
+    (await allItems(poster, `/search?type=jobs&q=${encodeURIComponent(q)}`))
+      .filter((job) => job.company === company)
+      .map(({ title }) => title);
+
+  for (const [at, q] of ['graphic design', 'sales', 'রান্না', 'JS'].entries())
+    expect(await titlesFor(q)).toEqual([titles[at]]);
+  expect(await titlesFor('Java')).toEqual([]);
+});
