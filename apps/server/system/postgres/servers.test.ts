@@ -1,3 +1,4 @@
+import { addDays, todayIn } from '@community/domain/core';
 import { io } from 'socket.io-client';
 import { afterAll, expect, it, onTestFinished, vi } from 'vitest';
 import { ok } from '#testing/client';
@@ -39,6 +40,28 @@ it('keeps the limit of three open requests through ten parallel posts across bot
   );
   const outcomes = replies.map(({ body }) => body.error?.code ?? 'saved').sort();
   expect(outcomes).toEqual([...Array(7).fill('openRequestLimit'), ...Array(3).fill('saved')]);
+});
+
+it('ranks on one server a job that was posted on the other', async () => {
+  const [poster, seeker] = await site.signUp(2);
+  const hers = clientOf(second.url, seeker);
+  await ok(hers.put('/me/seeker', { categories: ['health'], types: [], experienceYears: 0, skills: [] }));
+  const ranked = async () => (await ok(hers.get('/me/job-matches'))).items;
+  expect(await ranked()).toEqual([]);
+  const { id } = await ok(
+    clientOf(first.url, poster).post('/jobs', {
+      title: 'Nurse',
+      company: 'Example Clinic',
+      category: 'health',
+      type: 'fullTime',
+      city: 'Dhaka',
+      minExperience: 0,
+      description: 'Night shifts.',
+      applyContact: 'jobs@example.org',
+      expiresAt: addDays(todayIn('Asia/Dhaka', new Date()), 30),
+    }),
+  );
+  await expect.poll(ranked, { timeout: 5000 }).toMatchObject([{ id }]);
 });
 
 it('ends a sign-in on both, sockets included', async () => {

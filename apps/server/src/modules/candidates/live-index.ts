@@ -57,7 +57,8 @@ function catchUp<Facts>({ db }: Context, source: IndexSource, copy: Copy<Facts>)
 export function liveIndex<Facts>(ctx: Context, source: IndexSource): LiveIndex<Facts> {
   let current: Copy<Facts> | undefined;
   let next: Copy<Facts> | undefined;
-  const newCopy = (): Copy<Facts> => ({ madeAt: Date.now(), changed: new Set(), ready: load(ctx, source) });
+  const now = (): number => ctx.clock.now().getTime();
+  const newCopy = (): Copy<Facts> => ({ madeAt: now(), changed: new Set(), ready: load(ctx, source) });
   async function renew(): Promise<void> {
     const copy = (next = newCopy());
     try {
@@ -73,7 +74,7 @@ export function liveIndex<Facts>(ctx: Context, source: IndexSource): LiveIndex<F
 
   return async () => {
     const copy = (current ??= newCopy());
-    if (!next && Date.now() - copy.madeAt > COPY_LIFE_MS) void renew();
+    if (!next && now() - copy.madeAt > COPY_LIFE_MS) void renew();
     catchUp(ctx, source, copy);
     try {
       return await copy.ready;

@@ -1,4 +1,4 @@
-import { addDays, todayIn } from '@community/domain/core';
+import { addDays, HOUR_MS, todayIn } from '@community/domain/core';
 import { JOB_TYPES } from '@community/domain/job-kinds';
 import { fitterFor, skillPhrasesIn, type Fit, type JobToFit, type SeekerToFit } from '@community/domain/jobs';
 import fc from 'fast-check';
@@ -125,5 +125,19 @@ describe('the rankings', () => {
       }));
       expect(await allItems(poster, `/jobs/${job.id}/candidates`)).toMatchObject(byBruteForce(all));
     }
+  });
+
+  it('are read afresh after an hour, which brings in a change that was never announced', async () => {
+    const member = await server.member();
+    await ok(member.put('/me/seeker', { categories: ['design'], types: [], experienceYears: 0, skills: [] }));
+    const { id } = await ok(poster.post('/jobs', { ...common, ...sample(anyJob, 1)[0], category: 'design' }));
+    const found = async (): Promise<boolean> =>
+      (await allItems(member, '/me/job-matches')).some((job) => job.id === id);
+    await ok(poster.patch(`/jobs/${id}`, { status: 'closed' }));
+    expect(await found()).toBe(false);
+    await server.ctx.db.updateTable('jobs').set({ status: 'open' }).where('id', '=', id).execute();
+    expect(await found()).toBe(false);
+    server.clock.advance({ ms: 2 * HOUR_MS });
+    await expect.poll(found, { timeout: 10_000 }).toBe(true);
   });
 });
