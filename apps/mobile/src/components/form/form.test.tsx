@@ -31,8 +31,8 @@ const BLANK = { title: '', units: '1', visible: false, tags: [], day: '' };
 const save = jest.fn();
 beforeEach(() => save.mockReset().mockResolvedValue({}));
 
-function Plain(defaults: Partial<z.input<typeof schema>>) {
-  const form = useSavedForm({ schema, defaults: { ...BLANK, ...defaults }, draftKey: 'test', save });
+function Plain({ linked, ...defaults }) {
+  const form = useSavedForm({ schema, defaults: { ...BLANK, ...defaults }, linked, draftKey: 'test', save });
   return (
     <FormFrame form={form} title="Test" submitLabel="Post">
       <TextField control={form.control} name="title" label="Title" />
@@ -157,6 +157,23 @@ it('never lets a stale draft turn a switch back on', async () => {
   await press('Post');
   expect(sent(0).values.visible).toBe(false);
   expect(sent(0).changed).toEqual({ title: 'New' });
+});
+
+it("lets a new link overrule an older draft, and keeps the link's values with the draft", async () => {
+  const reopen = async (linked?: object) => {
+    screen.unmount();
+    await renderKit(<Plain linked={linked} />);
+    return ['Title', 'Units'].map((label) => screen.getByLabelText(label).props.value);
+  };
+  await renderKit(<Plain />);
+  await type('Title', 'Old');
+  await type('Units', '2');
+  expect(await reopen({ units: '5', title: undefined })).toEqual(['Old', '5']);
+  await type('Title', 'New');
+  expect(await reopen()).toEqual(['New', '5']);
+  await reopen({ units: '5' });
+  await type('Units', '6');
+  expect(await reopen({ units: '5' })).toEqual(['New', '6']);
 });
 
 it('is locked offline with "Connect to post", keeps its input, and posts nothing on reconnecting', async () => {

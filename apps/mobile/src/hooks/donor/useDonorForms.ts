@@ -38,9 +38,9 @@ export function useRegistrationForm(): SavedForm<typeof donorRegistration> {
     }),
     defaults: {
       bloodGroup: '',
-      country: invitation.country ?? me.country,
-      city: invitation.city ?? me.city,
-      institute: invitation.institute ?? '',
+      country: me.country,
+      city: me.city,
+      institute: '',
       batchYear: '',
       geo: null,
       area: '',
@@ -52,6 +52,7 @@ export function useRegistrationForm(): SavedForm<typeof donorRegistration> {
       note: '',
       consent: false,
     },
+    linked: invitation,
     draftKey: 'donor',
     // The phone and its switch are the profile's, so they are sent only if she changed them here.
     save: (values, { changed }) =>

@@ -9,6 +9,8 @@ interface StoredDraft {
   idempotencyKey: string;
   /** Only what the member changed, so that a stale draft never undoes a later save. */
   changes: FieldValues;
+  /** What the link that opened the form had filled in. */
+  linked?: FieldValues;
   /** The step reached, and what the form started from. With other starting values, she must see each step. */
   place?: { step: number; baseline: FieldValues };
 }
@@ -31,10 +33,17 @@ export interface Draft {
 /** A full or broken disk costs the draft, and must not stop the form. */
 const ignore = (): null => null;
 
+/** A new link overrules an older draft. With no link, the draft brings back what its own had filled in. */
+function valuesOf({ changes, linked: earlier = {} }: StoredDraft, linked: FieldValues): FieldValues {
+  if (Object.keys(linked).length === 0) return { ...earlier, ...changes };
+  return JSON.stringify(linked) === JSON.stringify(earlier) ? changes : { ...changes, ...linked };
+}
+
 /** Keeps a form's changes, step and idempotency key in the account's storage. Without a name, in memory only. */
 export function useDraft<In extends FieldValues, Out>(
   form: UseFormReturn<In, unknown, Out>,
   name: string | undefined,
+  linked: FieldValues,
 ): Draft {
   const slot = name && `draft:${name}`;
   const [status, setStatus] = useState<Draft['status']>(slot ? 'reading' : 'fresh');
@@ -47,6 +56,7 @@ export function useDraft<In extends FieldValues, Out>(
     const draft: StoredDraft = {
       idempotencyKey: key.current,
       changes: differences(form.getValues(), baseline.current),
+      linked,
       place: at > 0 ? { step: at, baseline: baseline.current } : undefined,
     };
     if (slot) await accountStorage.setItem(slot, JSON.stringify(draft)).catch(ignore);
@@ -59,7 +69,7 @@ export function useDraft<In extends FieldValues, Out>(
   };
 
   const restore = useEvent((draft: StoredDraft | null) => {
-    const changes = differences(draft?.changes ?? {}, baseline.current);
+    const changes = differences(draft ? valuesOf(draft, linked) : {}, baseline.current);
     const changed = Object.keys(changes).length > 0;
     if (draft) key.current = draft.idempotencyKey;
     if (changed) form.reset({ ...form.getValues(), ...changes }, { keepDefaultValues: true });
@@ -107,7 +117,7 @@ async function readDraft(slot: string): Promise<StoredDraft | null> {
   return JSON.parse((await accountStorage.getItem(slot)) ?? 'null');
 }
 
-/** react-hook-form changes nested values in place. */
+/** react-hook-form changes nested values in place. Undefined fields are left out. */
 export function copyOf<T extends FieldValues>(values: T): T {
   return JSON.parse(JSON.stringify(values));
 }

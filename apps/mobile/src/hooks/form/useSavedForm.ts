@@ -22,6 +22,8 @@ interface Options<In, Out, Result> {
   schema: z.ZodType<Out, In>;
   /** Read once, when the form appears. */
   defaults: NoInfer<Defaults<In>>;
+  /** What the link that opened the form fills in. It overrules the defaults, and an older draft. */
+  linked?: NoInfer<Defaults<In>>;
   /** Names the stored draft. Leave it out for a form that should not outlive its screen. */
   draftKey?: string;
   save: (values: Out, sending: { idempotencyKey: string; changed: Partial<Out> }) => Promise<Result>;
@@ -48,11 +50,12 @@ export function useSavedForm<In extends FieldValues, Out extends FieldValues, Re
   options: Options<In, Out, Result>,
 ): FormHandle<In, Out> {
   const { schema, defaults, draftKey, save, invalidate = [], success, onSaved } = options;
+  const linked = copyOf<FieldValues>(options.linked ?? {});
   const form = useForm<In, unknown, Out>({
-    defaultValues: defaults as DefaultValues<In>,
+    defaultValues: { ...defaults, ...linked } as DefaultValues<In>,
     resolver: ruleResolver(schema),
   });
-  const draft = useDraft(form, draftKey);
+  const draft = useDraft(form, draftKey, linked);
   const [faults, setFaults] = useState<readonly string[]>([]);
   useRecheck(form);
 

@@ -43,27 +43,25 @@ interface Poster {
   contactPhone: string | null;
 }
 
-/** A new request, filled in as far as the search and the member's profile allow. */
-export function newNeedValues(me: Poster, params: object, now: Date): NeedValues {
-  const {
-    bloodGroup = null,
-    city = me.city,
-    country = me.country,
-    lat,
-    lng,
-    ...need
-  } = prefill.parse(params);
+export function newNeedValues({ city, country, timeZone, contactPhone }: Poster, now: Date): NeedValues {
   return {
-    bloodGroup,
-    units: need.units ?? 1,
-    place: need.place ?? '',
+    bloodGroup: null,
+    units: 1,
+    place: '',
     city,
     country,
-    geo: lat === undefined || lng === undefined ? null : { lat, lng },
-    neededBy: todayIn(me.timeZone, new Date(now.getTime() + SHORTEST_DEFAULT_LIFE_MS)),
-    contactPhone: me.contactPhone ?? '',
+    geo: null,
+    neededBy: todayIn(timeZone, new Date(now.getTime() + SHORTEST_DEFAULT_LIFE_MS)),
+    contactPhone: contactPhone ?? '',
     notes: '',
   };
+}
+
+/** A city without a point clears the point, which an older draft may hold for another town. */
+export function linkedNeedValues(params: object): Partial<NeedValues> {
+  const { lat, lng, ...need } = prefill.parse(params);
+  if (lat !== undefined && lng !== undefined) return { ...need, geo: { lat, lng } };
+  return need.city ? { ...need, geo: null } : need;
 }
 
 export function savedNeedValues(need: RequestDetail): NeedValues {

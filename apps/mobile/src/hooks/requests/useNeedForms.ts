@@ -7,7 +7,7 @@ import { changeNeed, postNeed, sendOffer } from '@/api/requests';
 import { useSavedForm, type SavedForm } from '@/hooks/form/useSavedForm';
 import { useMe } from '@/hooks/session/useMe';
 import { goBack } from '@/platform/go-back';
-import { newNeedValues, savedNeedValues } from './need-defaults';
+import { linkedNeedValues, newNeedValues, savedNeedValues } from './need-defaults';
 import { useShowNeed } from './useNeed';
 
 export interface NeedForm {
@@ -26,7 +26,8 @@ export function useNeedForm(saved?: RequestDetail): NeedForm {
   const today = todayIn((saved ?? me).timeZone, now);
   const form = useSavedForm({
     schema: withRules(requestInput, (need) => requestProblems(need, { today, country: me.country })),
-    defaults: saved ? savedNeedValues(saved) : newNeedValues(me, params, now),
+    defaults: saved ? savedNeedValues(saved) : newNeedValues(me, now),
+    linked: saved ? {} : linkedNeedValues(params),
     draftKey: saved ? `request:${saved.id}` : 'request',
     save: (values, { idempotencyKey, changed }) =>
       saved ? changeNeed(saved.id, changed) : postNeed(values, idempotencyKey),
