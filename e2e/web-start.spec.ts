@@ -20,3 +20,13 @@ test('A screen whose code fails to arrive says so, and opens on a retry', async 
   await page.getByRole('button', { name: 'Retry' }).click();
   await expect(page.getByRole('button', { name: 'Post request' })).toBeVisible();
 });
+
+test("The browser's tab is named after the screen in front", async ({ server, openAs }) => {
+  const page = await openAs(await server.member(), '/market');
+  await expect(page).toHaveTitle(/^.*[Mm]arket.* · Community Network$/);
+  const market = await page.title();
+  await page.getByRole('button', { name: /^Inbox/ }).click();
+  await expect(page).toHaveTitle('Inbox · Community Network');
+  await page.goBack();
+  await expect(page).toHaveTitle(market);
+});

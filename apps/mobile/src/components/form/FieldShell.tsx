@@ -44,7 +44,7 @@ export function FieldShell({
             {label}
           </Text>
           {optional && (
-            <Text variant="meta" color="faint">
+            <Text variant="meta" color="faint" style={styles.label}>
               {t('optional')}
             </Text>
           )}

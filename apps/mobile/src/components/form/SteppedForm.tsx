@@ -11,6 +11,7 @@ import { TwoToneTitle } from '@/components/ui/TwoToneTitle';
 import { useSteps } from '@/hooks/form/useSteps';
 import { useOnline } from '@/hooks/session/useOnline';
 import { moveFocus } from '@/platform/focus';
+import { PageTitle } from '@/platform/PageTitle';
 import { makeStyles } from '@/theme/makeStyles';
 import { FormBody } from './FormBody';
 import { ConnectNote, SubmitBar, type SubmitProps } from './SubmitBar';
@@ -80,6 +81,7 @@ function Heading({ eyebrow, title, intro }: Pick<Step, 'eyebrow' | 'title' | 'in
       <Text variant="label" color="red">
         {eyebrow}
       </Text>
+      <PageTitle>{title}</PageTitle>
       <TwoToneTitle>{title}</TwoToneTitle>
       {!!intro && <Text color="muted">{intro}</Text>}
     </View>

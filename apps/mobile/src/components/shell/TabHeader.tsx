@@ -11,6 +11,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { TwoToneTitle } from '@/components/ui/TwoToneTitle';
 import { useUnseenCount } from '@/hooks/alerts/useUnseen';
 import { useMe } from '@/hooks/session/useMe';
+import { PageTitle } from '@/platform/PageTitle';
 import { makeStyles } from '@/theme/makeStyles';
 
 /** The top of each tab. The last word of `title`, or `accent` after it, is red. */
@@ -19,13 +20,15 @@ export function TabHeader({ title, accent }: { title: string; accent?: string })
   const styles = useStyles();
   const { displayName, photoUrl } = useMe();
   const count = useUnseenCount();
+  const heading = accent ? `${title} ${accent}` : title;
   return (
     <Row gap="xs" style={styles.header}>
       <View style={styles.words}>
         <Text variant="meta" color="muted" numberOfLines={1}>
           {t('header.greeting', { name: displayName })}
         </Text>
-        <TwoToneTitle>{accent ? `${title} ${accent}` : title}</TwoToneTitle>
+        <PageTitle>{heading}</PageTitle>
+        <TwoToneTitle>{heading}</TwoToneTitle>
       </View>
       <IconButton
         icon={count > 0 ? 'notifications' : 'notifications-outline'}

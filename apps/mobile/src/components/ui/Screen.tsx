@@ -5,6 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack } from '@/platform/go-back';
 import { KeyboardSpace } from '@/platform/KeyboardSpace';
+import { PageTitle } from '@/platform/PageTitle';
 import { makeStyles } from '@/theme/makeStyles';
 import { FadeIn } from './FadeIn';
 import { IconButton } from './IconButton';
@@ -80,6 +81,7 @@ export function TopBar({ title, back = '/', onBack, actions, children }: ScreenP
       {leave && <IconButton icon="arrow-back" label={t('back')} onPress={leave} />}
       <View style={styles.fill}>
         {children}
+        {!!title && <PageTitle>{title}</PageTitle>}
         {!!title && (
           <Text role="heading" variant="heading" numberOfLines={2}>
             {title}
