@@ -10,6 +10,8 @@ import { ensureBuilt } from './lib/targets';
 const APP = 'apps/mobile';
 /** Test runners get half the machine each, so that two steps always overlap. */
 const HALF = Math.max(1, Math.floor(availableParallelism() / 2));
+/** For a step that spends much of its time on downloads or locks. */
+const MOSTLY_WAITS = 0;
 
 function step(name: string, needs: string[], command: Command, cores = 1): Step {
   return { name, needs, cores, run: () => runQuietly(command) };
@@ -27,11 +29,6 @@ function system(folder: string): Command {
 async function testOnPostgres(): Promise<string> {
   const postgres = await startPostgres();
   return runQuietly(vitest('server', { TEST_DATABASE_URL: postgres.url })).finally(postgres.stop);
-}
-
-async function testInBrowser(): Promise<string> {
-  await ensureChromium();
-  return runQuietly({ run: ['@playwright/test', 'test'] });
 }
 
 /** Hermes' compiler has no build for Linux on Arm. */
@@ -57,14 +54,15 @@ const STEPS: Step[] = [
   { name: 'tiles', run: () => ensureBuilt('tiles') },
   { name: 'server-build', run: () => ensureBuilt('server') },
   { name: 'web-build', needs: ['tiles'], cores: HALF, run: () => ensureBuilt('compressed') },
-  { name: 'browser', needs: ['web-build', 'server-build'], cores: HALF, run: testInBrowser },
+  { name: 'chromium', cores: MOSTLY_WAITS, run: ensureChromium },
+  step('browser', ['web-build', 'server-build', 'chromium'], { run: ['@playwright/test', 'test'] }, HALF),
   step('server', ['server-build'], vitest('server'), HALF),
-  step('crashes', ['server-build'], system('embedded')),
+  step('crashes', ['server-build'], system('embedded'), MOSTLY_WAITS),
   step('phone-builds', ['tiles'], EXPORT_FOR_PHONES, HALF),
+  step('app', ['tiles'], { run: ['jest', `--maxWorkers=${HALF}`], in: APP }, HALF),
   { name: 'server-on-postgres', needs: ['server-build'], cores: HALF, run: testOnPostgres },
   step('several-servers', ['server-build'], system('postgres')),
   step('package', ['web-build', 'server-build'], system('package')),
-  step('app', ['tiles'], { run: ['jest', `--maxWorkers=${HALF}`], in: APP }, HALF),
   step('app-types', ['tiles'], { run: ['typescript'], in: APP }),
   step('types', ['server-build'], { run: ['typescript'] }),
   step('lint', [], { run: ['eslint', '.', '--max-warnings=0', '--cache', '--cache-location=.cache/eslint'] }),
@@ -75,8 +73,8 @@ const STEPS: Step[] = [
   step('outside', ['server-build'], vitest('outside')),
 ];
 
-function defaultSteps(): string[] {
-  if (process.env.CI) ensurePostgres();
+async function defaultSteps(): Promise<string[]> {
+  if (process.env.CI) await ensurePostgres();
   const left = findPostgres() ? ['outside'] : ['outside', 'server-on-postgres', 'several-servers'];
   if (!findPostgres())
     console.log('PostgreSQL is not installed, so the server is tested on the embedded database only.');
@@ -92,7 +90,7 @@ program
   .description('Runs every check, or only the named ones.')
   .addArgument(new Argument('[steps...]').choices(STEPS.map(({ name }) => name)))
   .action(async (names: string[]) => {
-    const passed = await runSteps(selectSteps(STEPS, names.length > 0 ? names : defaultSteps()));
+    const passed = await runSteps(selectSteps(STEPS, names.length > 0 ? names : await defaultSteps()));
     process.exitCode = passed ? 0 : 1;
   });
 

@@ -6,7 +6,7 @@ const findChromium = (): string | undefined =>
 
 /** Finds Chromium, or installs Debian's where that is possible and else Playwright's. Sets CHROMIUM_PATH. */
 export async function ensureChromium(): Promise<string> {
-  if (!findChromium() && !installSystemPackages('chromium', 'fonts-noto-core')) {
+  if (!findChromium() && !(await installSystemPackages('chromium', 'fonts-noto-core'))) {
     await runQuietly({ run: ['@playwright/test', 'install', 'chromium'] });
   }
   const { chromium } = await import('@playwright/test');

@@ -40,8 +40,8 @@ export function findPostgres(): string | undefined {
   return initdb && dirname(realpathSync(initdb));
 }
 
-export function ensurePostgres(): string {
-  const programs = findPostgres() ?? (installSystemPackages('postgresql') && findPostgres());
+export async function ensurePostgres(): Promise<string> {
+  const programs = findPostgres() ?? ((await installSystemPackages('postgresql')) && findPostgres());
   if (!programs)
     throw new Error('This needs PostgreSQL 15 or newer. Install it, and put its initdb on PATH.');
   return programs;
@@ -55,7 +55,7 @@ export async function startPostgres(
   settings: Record<string, string> = { fsync: 'off' },
   keptIn?: string,
 ): Promise<ThrowawayPostgres> {
-  const programs = ensurePostgres();
+  const programs = await ensurePostgres();
   const home = keptIn ?? mkdtempSync(join(tmpdir(), 'community-postgres-'));
   mkdirSync(home, { recursive: true });
   // PostgreSQL refuses to run as root.
