@@ -19,6 +19,18 @@ type Route = { default: ComponentType };
 const HOME = './(member)/(tabs)/index.tsx';
 const routeFiles = require.context('../../app', true, /\.tsx$/, 'lazy');
 
+const fetched: Record<string, Route> = {};
+const fetchRoute = async (file: string): Promise<Route> =>
+  (fetched[file] = await routeFiles<Promise<Route>>(file));
+
+/** A returning member gets Home in the first paint. If it cannot be fetched, the screen tries again and says so. */
+async function prepareHome(): Promise<void> {
+  if (window.location.pathname === '/' && localStorage.getItem(MEMBER_KEY)) await fetchRoute(HOME);
+}
+
+// Started here, Home's code arrives while the layouts below are being loaded.
+const prepared = Promise.allSettled([prepareHome()]);
+
 /**
  * The routes of the first download; whatever they import comes too, so keep them light. The router's own
  * `asyncRoutes` would suspend on every layout as well, and React holds each suspended level back for 300 ms.
@@ -31,10 +43,6 @@ const ready: Record<string, Route> = {
   './(member)/(tabs)/_layout.tsx': tabsLayout,
 };
 
-const fetched: Record<string, Route> = {};
-const fetchRoute = async (file: string): Promise<Route> =>
-  (fetched[file] = await routeFiles<Promise<Route>>(file));
-
 /** A screen that has been fetched before is drawn at once. */
 function onDemand(file: string): Route {
   const load = (): Promise<Route> => fetchRoute(file);
@@ -44,11 +52,4 @@ function onDemand(file: string): Route {
 const findRoute = (file: string): Route => (ready[file] ??= onDemand(file));
 const routes = Object.assign(findRoute, routeFiles) as typeof routeFiles;
 
-/** A returning member gets Home in the first paint. If it cannot be fetched, the screen tries again and says so. */
-async function prepareHome(): Promise<void> {
-  if (window.location.pathname === '/' && localStorage.getItem(MEMBER_KEY)) await fetchRoute(HOME);
-}
-
-void Promise.allSettled([prepareHome()]).then(() =>
-  registerRootComponent(() => <ExpoRoot context={routes} />),
-);
+void prepared.then(() => registerRootComponent(() => <ExpoRoot context={routes} />));

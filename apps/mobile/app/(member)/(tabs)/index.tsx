@@ -26,6 +26,7 @@ export default function HomeTab(): ReactNode {
         list={list}
         header={<SearchControls {...search} />}
         keyOf={(result) => `${result.type}:${result.id}`}
+        kindOf={(result) => result.type}
         renderItem={(result) => <ResultCard result={result} origin={origin} />}
         between={ADS}
         empty={<Empty compact icon="search-outline" title={t('none')} />}

@@ -15,6 +15,8 @@ interface Props<T> {
   list: PagedListState<T, unknown>;
   renderItem: (item: T, index: number) => ReactNode;
   keyOf?: (item: T) => string;
+  /** In a list of several kinds of card, lets each be reused for its own kind. */
+  kindOf?: (item: T) => string;
   header?: ReactNode;
   footer?: ReactNode;
   empty: ReactNode;
@@ -25,6 +27,8 @@ interface Props<T> {
 }
 
 const idOf = (item: unknown): string => (item as { id: string }).id;
+/** As on phones. The web's default is twice that, and the first cards are all drawn in one task. */
+const DRAW_DISTANCE = 250;
 /** A changing header must not make the list scroll to hold its first card in place. */
 const FREE_POSITION = { disabled: true };
 
@@ -33,6 +37,7 @@ export function PagedList<T>({
   list,
   renderItem,
   keyOf = idOf,
+  kindOf,
   header,
   footer,
   empty,
@@ -82,6 +87,8 @@ export function PagedList<T>({
       }
       onEndReached={() => online && list.more === 'waiting' && list.loadMore()}
       onEndReachedThreshold={1}
+      drawDistance={DRAW_DISTANCE}
+      getItemType={kindOf}
       refreshControl={
         <RefreshControl
           refreshing={refreshing && online}
