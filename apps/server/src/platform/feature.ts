@@ -63,6 +63,8 @@ export interface Feature extends Partial<MemberHooks> {
   /** Who may join the socket room `<name>:<record id>`. */
   rooms?: Record<string, (ctx: Context, viewer: Viewer, id: string) => Promise<boolean>>;
   onConnect?(ctx: Context, viewer: Viewer): Promise<void>;
+  /** A socket stopped answering. What was sent to it from `since` on may not have arrived. */
+  onLinkLost?(ctx: Context, memberId: string, since: string): Promise<void>;
   /** This module's part of "Download my data", by section. */
   exportMember?(ctx: Context, memberId: string): Promise<Record<string, unknown>>;
 }

@@ -36,6 +36,19 @@ function serveRooms(ctx: Context, socket: Socket, viewer: Viewer): void {
   });
 }
 
+/** A phone that loses its signal closes nothing. Its last pong answers for all that was sent before that ping. */
+function watchLink(ctx: Context, socket: Socket, viewer: Viewer): void {
+  let [pingedAt, heardUntil] = [ctx.now(), ctx.now()];
+  socket.conn.on('packetCreate', ({ type }) => type === 'ping' && (pingedAt = ctx.now()));
+  socket.conn.on('heartbeat', () => (heardUntil = pingedAt));
+  socket.on('disconnect', (reason) => {
+    if (reason !== 'ping timeout') return;
+    runHooks(ctx, (feature) => feature.onLinkLost?.(ctx, viewer.id, heardUntil)).catch((err) =>
+      ctx.log.warn({ err }, 'A lost link was not made up for'),
+    );
+  });
+}
+
 /** Admits sockets by access token. A refused handshake says `unauthorized`, or `unavailable` if it is worth repeating. */
 export function acceptSockets(ctx: Context, authenticate: Authenticate): void {
   ctx.realtime.io.use((socket, next) => {
@@ -52,6 +65,7 @@ export function acceptSockets(ctx: Context, authenticate: Authenticate): void {
     const viewer: Viewer = socket.data;
     void socket.join([memberRoom(viewer.id), signInRoom(viewer.signInId)]);
     serveRooms(ctx, socket, viewer);
+    watchLink(ctx, socket, viewer);
     runHooks(ctx, (feature) => feature.onConnect?.(ctx, viewer)).catch((err) =>
       ctx.log.warn({ err }, 'Catching up failed'),
     );

@@ -13,9 +13,14 @@ export function useArrivingAlerts(): { alert: InboxAlert | undefined; dismiss: (
   const client = useQueryClient();
   const [waiting, setWaiting] = useState<InboxAlert[]>([]);
 
+  // After a link has died, the server sends again what may have been lost on it.
+  const [heard] = useState(() => new Set<string>());
+
   useEffect(
     () =>
       pushGateway.onMessage((alert) => {
+        if (heard.has(alert.id)) return;
+        heard.add(alert.id);
         // Later news of a record replaces the earlier.
         setWaiting((old) =>
           [alert, ...old.filter((each) => each.targetId !== alert.targetId)].slice(0, MAX_BANNERS),
@@ -24,7 +29,7 @@ export function useArrivingAlerts(): { alert: InboxAlert | undefined; dismiss: (
           void client.invalidateQueries({ queryKey: [name] });
         }
       }),
-    [client],
+    [client, heard],
   );
 
   return { alert: waiting[0], dismiss: useCallback(() => setWaiting((old) => old.slice(1)), []) };

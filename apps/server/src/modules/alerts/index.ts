@@ -1,7 +1,7 @@
 import type { Feature } from '#platform/feature';
 import { ALERT_COLUMNS, dropOldAlerts, forgetBetween } from './inbox';
 import { routes } from './routes';
-import { deliverAlerts } from './sending';
+import { deliverAlerts, resendAlerts } from './sending';
 import { migrations } from './tables';
 
 export { dropAlerts, dropAlertsFrom, markSeen } from './inbox';
@@ -12,6 +12,7 @@ export const alertsFeature: Feature = {
   routes,
   sweep: dropOldAlerts,
   onConnect: (ctx, viewer) => deliverAlerts(ctx, [viewer.id]),
+  onLinkLost: resendAlerts,
   onBlocked: forgetBetween,
   exportMember: async ({ db }, memberId) => ({
     alerts: await db.selectFrom('alerts').select(ALERT_COLUMNS).where('memberId', '=', memberId).execute(),

@@ -23,6 +23,11 @@ export interface NewAlert {
   occasion?: string;
 }
 
+/** These lead to the actor's post, so they wait while she is hidden. */
+const INVITATIONS: AlertKind[] = ['request:new', 'request:ask', 'job:invite'];
+/** As a `sentAt`, it is too long ago for an alert to be sent again. */
+const MUTED = new Date(0).toISOString();
+
 /** Saves an alert for each recipient who wants it, sends it after commit, and returns who got it. */
 export async function sendAlerts(tx: Context, alert: NewAlert): Promise<string[]> {
   const { kind, targetId, recipients, actorId = null, details = {}, occasion = null } = alert;
@@ -45,10 +50,10 @@ export async function sendAlerts(tx: Context, alert: NewAlert): Promise<string[]
 export async function muteAlerts(tx: Context, targetId: string, kinds: AlertKind[]): Promise<void> {
   await tx.db
     .updateTable('alerts')
-    .set({ sentAt: tx.now() })
+    .set({ sentAt: MUTED })
     .where('targetId', '=', targetId)
     .where('kind', 'in', kinds)
-    .where('sentAt', 'is', null)
+    .where('seenAt', 'is', null)
     .execute();
 }
 
@@ -74,9 +79,24 @@ export async function deliverAlerts(ctx: Context, memberIds: string[]): Promise<
     .where(sql<boolean>`member_id = any (${here}::uuid[])`)
     .where('sentAt', 'is', null)
     .where('seenAt', 'is', null)
+    .where(
+      sql<boolean>`(kind <> all (${INVITATIONS}::text[]) or not exists (select from members where id = actor_id and not listed))`,
+    )
     .returning([...ALERT_COLUMNS, 'memberId', actorName])
     .execute();
   for (const { memberId, ...alert } of waiting.sort((a, b) => a.createdAt.localeCompare(b.createdAt))) {
     ctx.realtime.emit(memberRoom(memberId), alert.kind, { id: alert.targetId, alert } satisfies AlertFrame);
   }
+}
+
+/** What went to a link that then proved dead may never have arrived, so it waits again. */
+export async function resendAlerts(ctx: Context, memberId: string, since: string): Promise<void> {
+  const { numUpdatedRows } = await ctx.db
+    .updateTable('alerts')
+    .set({ sentAt: null })
+    .where('memberId', '=', memberId)
+    .where('sentAt', '>=', since)
+    .where('seenAt', 'is', null)
+    .executeTakeFirst();
+  if (numUpdatedRows > 0) ctx.realtime.signal('alertsSaved', [memberId]);
 }

@@ -13,7 +13,7 @@ declare module '#platform/database/tables' {
       details: AlertDetails;
       occasion: string | null;
       createdAt: string;
-      /** When it went to a socket, or stopped being worth a banner. */
+      /** When it went to a socket; 1970 once it is no longer worth a banner. */
       sentAt: string | null;
       seenAt: string | null;
     };
