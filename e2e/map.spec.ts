@@ -100,3 +100,23 @@ test('Choosing a suggested city offers to clear the old point', async ({ server,
   await button(page, 'Clear the point').click();
   expect(await save(page)).toMatchObject({ city: 'Chattogram', geo: null });
 });
+
+test("A search around a pin far from home asks for the pin's city", async ({ server, openAs }) => {
+  const page = await openAs(
+    await server.member({ geo: { lat: 22.34, lng: 91.82 }, city: 'Chattogram' }),
+    '/donors?forPatient=A%2B',
+  );
+  await page
+    .getByRole('button', { name: /Chattogram/ })
+    .first()
+    .click();
+  await button(page, 'Pick on map').click();
+  await expect.poll(() => drawnPixels(page)).toBeGreaterThan(100_000);
+  await page.getByRole('application').press('Enter');
+  await button(page, 'Use this point').click();
+  await expect(page.getByText('Which city is it in?')).toBeVisible();
+  await expect(page.getByRole('textbox', { name: 'City' })).toHaveValue('');
+  await page.getByRole('textbox', { name: 'City' }).fill('Dhaka');
+  await button(page, 'Search here').click();
+  await expect(page).toHaveURL(/(?=.*city=Dhaka)(?=.*lat=2[34]\.)/);
+});

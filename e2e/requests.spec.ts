@@ -13,11 +13,15 @@ const banner = (page: Page): Locator => page.getByTestId('alert-banner');
 const shown = (page: Page, text: string | RegExp): Locator => page.getByText(text).filter({ visible: true });
 const alertsOf = async (member: TestMember): Promise<unknown[]> => (await ok(member.get('/me/alerts'))).items;
 
-async function postInForm(page: Page, group: string): Promise<void> {
+async function fillAndPost(page: Page, group: string): Promise<void> {
   await page.getByRole('radio', { name: group, exact: true }).click();
   await page.getByRole('textbox', { name: 'Hospital or place' }).fill('General Hospital');
   await page.getByRole('textbox', { name: 'Contact phone' }).fill('০১৭১২-৩৪৫৬৭৮');
   await button(page, 'Post request').click();
+}
+
+async function postInForm(page: Page, group: string): Promise<void> {
+  await fillAndPost(page, group);
   await expect(page.getByRole('heading', { name: 'Your request' })).toBeVisible();
 }
 
@@ -81,6 +85,21 @@ test('Acceptance check 5: Open-request limit', async ({ server, openAs }) => {
 
   await confirm(page, 'Cancel request');
   await postInForm(page, 'B+');
+});
+
+test('When the reply to a third request is lost, sending it again opens it', async ({ server, openAs }) => {
+  const city = unique('Lostton');
+  const owner = await server.member({ city });
+  for (const place of ['First', 'Second']) await addNeed(server, owner, { city, place });
+  const page = await openAs(owner, '/requests/new');
+  await page.route('**/api/requests', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await fillAndPost(page, 'A+');
+  await expect(button(page, 'Retry')).toBeVisible();
+
+  await Promise.all([page.waitForResponse(/view=mine/), page.reload()]);
+  await button(page, 'Post request').click();
+  await expect(page.getByRole('heading', { name: 'Your request' })).toBeVisible();
+  expect((await ok(owner.get('/requests?view=mine'))).items).toHaveLength(3);
 });
 
 test('On a slow network, a request reaches one donor at once and one who was offline, and is fulfilled', async ({
@@ -205,8 +224,16 @@ test('From the Blood tab, two taps find donors; an owner asks one, edits, shares
   await expect(shown(page, '0 offers for 2 units')).toBeVisible();
   await expect(shown(page, 'No compatible donors nearby')).toBeVisible();
 
+  const far = await addDonor(server, unique('Faraway'), { city: unique('Farton') });
+  const { displayName } = await ok(far.get('/me'));
   await button(page, 'Search further away').click();
-  await expect(page).toHaveURL(/\/donors\?forPatient=A%2B&country=BD$/);
+  await expect(page).toHaveURL(/\/donors\?forPatient=A%2B&country=BD&askFor=/);
+  await button(page, 'Filters').click();
+  await page.getByRole('textbox', { name: 'Name or any word' }).fill(displayName);
+  await button(page, 'Show donors').click();
+  await button(page, `Ask ${displayName}`).click();
+  await expect(shown(page, /^Asked$/)).toBeVisible();
+  expect(await alertsOf(far)).toMatchObject([{ kind: 'request:ask' }]);
 
   const expire = server.ctx.db.updateTable('requests').set({ expiresAt: server.ctx.now() });
   await expire.where('ownerId', '=', owner.id).execute();

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import type { DonorItem } from '@community/domain/finder';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MedicalDisclaimer } from '@/components/donor/MedicalDisclaimer';
@@ -10,6 +11,7 @@ import { PatientGroup } from '@/components/finder/PatientGroup';
 import { PlaceChips } from '@/components/finder/PlaceChips';
 import { typedDetails } from '@/components/finder/wording';
 import { PagedList } from '@/components/list/PagedList';
+import { AskDonor } from '@/components/requests/AskDonor';
 import { Screen } from '@/components/ui/Screen';
 import { Empty } from '@/components/ui/States';
 import { useDonorSearch } from '@/hooks/finder/useDonorSearch';
@@ -17,8 +19,18 @@ import { useDonorSearch } from '@/hooks/finder/useDonorSearch';
 export default function FindDonorsScreen(): ReactNode {
   const { t } = useTranslation('finder');
   const search = useDonorSearch();
-  const { filters, place, list } = search;
+  const { filters, place, list, askFor } = search;
+  const [asked, setAsked] = useState<string[]>([]);
   const matched = typedDetails(filters).map(({ label }) => label);
+  const askButton = (donor: DonorItem): ReactNode =>
+    askFor &&
+    donor.ready && (
+      <AskDonor
+        requestId={askFor}
+        donor={{ ...donor, asked: asked.includes(donor.id) }}
+        onAsked={() => setAsked((ids) => [...ids, donor.id])}
+      />
+    );
   return (
     <Screen title={t('title')} back="/blood" actions={<CallListButton />} scroll={false}>
       <PagedList
@@ -33,7 +45,13 @@ export default function FindDonorsScreen(): ReactNode {
           </>
         }
         renderItem={(donor) => (
-          <DonorCard donor={donor} origin={place.centre} patient={filters.forPatient} matched={matched} />
+          <DonorCard
+            donor={donor}
+            origin={place.centre}
+            patient={filters.forPatient}
+            matched={matched}
+            action={askButton(donor)}
+          />
         )}
         empty={<Empty compact icon="search-outline" title={t('none')} message={t('noneDetail')} />}
         footer={

@@ -31,6 +31,7 @@ export const ALERT_LOOKS: Record<AlertKind, AlertLook> = {
   'request:response': { icon: 'heart', tone: 'success', subject: 'request' },
   'request:withdrawn': { icon: 'heart-dislike-outline', tone: 'warning', subject: 'request' },
   'request:changed': { icon: 'create-outline', tone: 'warning', subject: 'request' },
+  'request:unsuitable': { icon: 'close-circle-outline', tone: 'warning', subject: 'request' },
   'request:closed': { icon: 'checkmark-done', tone: 'neutral', subject: 'request' },
   'donor:ready': { icon: 'sunny-outline', tone: 'success', subject: 'donor' },
   'donor:confirm': { icon: 'help-circle-outline', tone: 'info', subject: 'donor' },
@@ -49,5 +50,6 @@ export function subjectOf({ kind, details }: InboxAlert): Subject {
 
 /** The screen that an alert opens. A removed post has none, so that alert opens the rules. */
 export function linkOf(alert: InboxAlert): string {
+  if (alert.kind === 'job:interest') return `/jobs/${alert.targetId}/candidates?view=shared`;
   return alert.kind === 'report:removed' ? '/legal/terms' : subjectOf(alert).link(alert.targetId);
 }

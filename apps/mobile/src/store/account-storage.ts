@@ -23,10 +23,18 @@ export const accountStorage = {
     const name = scoped(key);
     if (name) await AsyncStorage.removeItem(name);
   },
+  async removeAll(keyStart: string): Promise<void> {
+    const start = scoped(keyStart);
+    if (start) await removeStartingWith(start);
+  },
 };
 
-/** Removes all that any account left on this device. */
-export async function wipeAccountStorage(): Promise<void> {
-  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(PREFIX));
+async function removeStartingWith(start: string): Promise<void> {
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(start));
   if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+}
+
+/** Removes all that any account left on this device. */
+export function wipeAccountStorage(): Promise<void> {
+  return removeStartingWith(PREFIX);
 }

@@ -12,6 +12,7 @@ export const ALERT_KINDS = {
   'request:response': null,
   'request:withdrawn': null,
   'request:changed': null,
+  'request:unsuitable': null,
   'request:closed': null,
   'donor:ready': 'alertDonorReminders',
   'donor:confirm': 'alertDonorReminders',

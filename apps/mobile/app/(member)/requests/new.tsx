@@ -11,7 +11,9 @@ export default function NewNeedScreen(): ReactNode {
   const { t } = useTranslation('requests');
   const { form, today } = useNeedForm();
   const open = useNeeds({ view: 'mine', status: 'open' }).items;
-  const full = open.length >= MAX_OPEN_REQUESTS;
+  // After a lost reply, one of those may be this very request. Sending it again then opens it.
+  const unanswered = form.draft.sent && !form.refusal;
+  const full = open.length >= MAX_OPEN_REQUESTS && !unanswered;
   return (
     <FormFrame form={form} title={t('form.title')} submitLabel={t('post')} back="/blood" disabled={full}>
       {full ? <OpenLimit open={open} /> : <NeedFields form={form} today={today} />}

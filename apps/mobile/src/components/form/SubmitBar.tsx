@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Note } from '@/components/ui/Note';
 import { belongsTo, listErrors } from '@/hooks/form/form-errors';
+import { usePreparing } from '@/hooks/form/usePreparing';
 import type { FormHandle } from '@/hooks/form/useSavedForm';
 import { useOnline } from '@/hooks/session/useOnline';
 
@@ -20,6 +21,7 @@ export function SubmitBar<In extends FieldValues, Out>({
   disabled,
 }: SubmitProps<In, Out>): ReactNode {
   const online = useOnline();
+  const preparing = usePreparing();
   const problem = formProblem(form);
   return (
     <>
@@ -32,7 +34,7 @@ export function SubmitBar<In extends FieldValues, Out>({
       <Button
         label={submitLabel}
         loading={form.saving}
-        disabled={disabled || !online || form.draft.status === 'reading'}
+        disabled={disabled || preparing || !online || form.draft.status === 'reading'}
         onPress={form.submit}
       />
     </>

@@ -176,6 +176,15 @@ it("lets a new link overrule an older draft, and keeps the link's values with th
   expect(await reopen({ units: '5' })).toEqual(['New', '6']);
 });
 
+it("joins a draft's list with what was saved since, as by an import", async () => {
+  await renderKit(<Plain title="Plasma" tags={['Kept', 'Gone']} />);
+  await type('Tags', 'Typed,');
+  screen.unmount();
+  await renderKit(<Plain title="Plasma" tags={['Kept', 'Imported']} />);
+  await press('Post');
+  expect(sent(0).values.tags).toEqual(['Kept', 'Typed', 'Imported']);
+});
+
 it('is locked offline with "Connect to post", keeps its input, and posts nothing on reconnecting', async () => {
   await renderKit(<Plain title="Plasma" />);
   await setOnline(false);

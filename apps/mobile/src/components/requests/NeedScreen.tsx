@@ -37,7 +37,7 @@ export function NeedScreen({ need }: { need: RequestDetail }): ReactNode {
   ) : (
     <HelpBar need={need} />
   );
-  const wider = { label: t('donors.wider'), onPress: () => searchWider(need) };
+  const wider = { label: t('donors.wider'), onPress: () => searchWider(need, own) };
   return (
     <Screen
       title={t(own ? 'detail.yours' : 'detail.title')}
@@ -68,9 +68,10 @@ export function NeedScreen({ need }: { need: RequestDetail }): ReactNode {
 }
 
 /** Opens the donor search as wide as it goes: around the hospital, or without a point in its whole country. */
-function searchWider({ bloodGroup, geo, city, country }: RequestDetail): void {
+function searchWider({ id, bloodGroup, geo, city, country }: RequestDetail, own: boolean): void {
   const place = geo ? { ...geo, city, radiusKm: Math.max(...RADII_KM) } : {};
-  router.push({ pathname: '/donors', params: { forPatient: bloodGroup, country, ...place } });
+  const params = { forPatient: bloodGroup, country, ...place, ...(own && { askFor: id }) };
+  router.push({ pathname: '/donors', params });
 }
 
 function TopActions({ need, own }: { need: RequestDetail; own: boolean }): ReactNode {

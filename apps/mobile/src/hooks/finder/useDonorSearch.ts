@@ -1,4 +1,4 @@
-import { PAGE_SIZE } from '@community/domain/core';
+import { PAGE_SIZE, recordId } from '@community/domain/core';
 import {
   widen,
   type DonorFilters,
@@ -21,6 +21,8 @@ export interface DonorSearch {
   /** What the server is asked. */
   filters: DonorFilters;
   place: SearchPlace;
+  /** Her request, if she came from its board. She can then ask any donor whom she finds. */
+  askFor?: string;
   list: PagedListState<DonorItem>;
   wider: WiderSearches['items'];
   change: (changes: DonorFilters) => void;
@@ -32,7 +34,8 @@ export interface DonorSearch {
 /** The Find donors screen. Its filters live in the address, so Back, a reload and a link all keep them. */
 export function useDonorSearch(): DonorSearch {
   const me = useMe();
-  const asked = readFilters(useLocalSearchParams());
+  const link = useLocalSearchParams();
+  const asked = readFilters(link);
   const place = useSearchPlace(asked);
   const { city, country, lat, lng, radiusKm, ...wanted } = asked;
   const filters = { ...wanted, forPatient: asked.forPatient ?? asked.bloodGroup, ...place.filters };
@@ -54,6 +57,7 @@ export function useDonorSearch(): DonorSearch {
   return {
     filters,
     place,
+    askFor: recordId.safeParse(link.askFor).data,
     list,
     wider: (few && wider.data?.items) || [],
     change,

@@ -5,13 +5,17 @@ import { useQuery } from '@tanstack/react-query';
 import { useLocationAccess } from '@/hooks/session/useLocationAccess';
 import { useMe } from '@/hooks/session/useMe';
 
-const [, USUAL_RADIUS_KM, WIDEST_RADIUS_KM] = RADII_KM;
+const [, USUAL_RADIUS_KM] = RADII_KM;
 const POSITION_LIFE_MS = 5 * 60_000;
 
 export interface SearchPlace {
   kind: 'nearMe' | 'point' | 'city' | 'country';
   centre: GeoPoint | null;
   filters: Pick<DonorFilters, 'city' | 'country' | 'lat' | 'lng' | 'radiusKm'>;
+}
+
+export function isSameTown(one: GeoPoint, other: GeoPoint): boolean {
+  return distanceKm(one, other) <= USUAL_RADIUS_KM;
 }
 
 /** Where to search: the place in the link, else around the member, else in her city. */
@@ -38,6 +42,6 @@ export function useSearchPlace({ city, country, lat, lng, ...asked }: DonorFilte
   // A fix can take seconds indoors. Until it comes, her saved point or her city stands in.
   const centre = nearMe ? (position ?? me.geo) : null;
   if (!centre) return { kind: 'city', centre, filters: home };
-  const away = me.geo && distanceKm(me.geo, centre) > WIDEST_RADIUS_KM;
+  const away = me.geo && !isSameTown(me.geo, centre);
   return { kind: 'nearMe', centre, filters: { ...(!away && home), ...centre, radiusKm } };
 }

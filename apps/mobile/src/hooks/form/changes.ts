@@ -9,6 +9,28 @@ export function differences<T extends Values>(values: T, baseline: Values): Part
   return Object.fromEntries(Object.entries(values).filter(differs)) as Partial<T>;
 }
 
+/** The baseline of each changed field that is a list. */
+export function listsAmong(changes: Values, baseline: Values): Record<string, unknown[]> {
+  const lists = Object.keys(changes).map((name) => [name, baseline[name]]);
+  return Object.fromEntries(lists.filter(([, list]) => Array.isArray(list)));
+}
+
+function without(list: unknown[], others: unknown[]): unknown[] {
+  const known = new Set(others.map((item) => JSON.stringify(item)));
+  return list.filter((item) => !known.has(JSON.stringify(item)));
+}
+
+/** Brings into a draft's lists what was saved or removed since it was typed, as by an import. */
+export function withListsMerged(changes: Values, before: Record<string, unknown[]>, saved: Values): Values {
+  const merged = { ...changes };
+  for (const [name, old] of Object.entries(before)) {
+    const [typed, now] = [changes[name], saved[name]];
+    if (Array.isArray(typed) && Array.isArray(now))
+      merged[name] = [...without(typed, without(old, now)), ...without(now, [...old, ...typed])];
+  }
+  return merged;
+}
+
 /** What an update must send: the parsed fields that the member changed. */
 export function changedFields<Out extends Values>(
   schema: z.ZodType<Out>,

@@ -40,7 +40,7 @@ export interface FormHandle<In extends FieldValues, Out> extends UseFormReturn<I
   refusal: ApiError | null;
   /** The paths at fault in the latest failed attempt. A new array each time, so that a frame can react. */
   faults: readonly string[];
-  draft: Pick<Draft, 'status' | 'step' | 'goToStep' | 'discard'>;
+  draft: Pick<Draft, 'status' | 'sent' | 'step' | 'goToStep' | 'discard'>;
 }
 
 export type SavedForm<S extends z.ZodType<FieldValues, FieldValues>> = FormHandle<z.input<S>, z.output<S>>;
@@ -66,7 +66,7 @@ export function useSavedForm<In extends FieldValues, Out extends FieldValues, Re
     perform: async (values: Out) => {
       const typed = copyOf(form.getValues());
       const changed = changedFields(schema, values, typed, draft.baseline());
-      const result = await save(values, { idempotencyKey: await draft.keep(), changed });
+      const result = await save(values, { idempotencyKey: await draft.send(), changed });
       draft.settle(typed);
       return result;
     },

@@ -1,8 +1,10 @@
 import { photoIdOf } from '@community/domain/media';
+import { useMutation } from '@tanstack/react-query';
 import { useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ApiError } from '@/api/errors';
 import { uploadPhoto } from '@/api/photos';
+import { PREPARING_INPUT } from '@/hooks/form/usePreparing';
 import { refusalOf } from '@/hooks/form/refusal';
 import { pickPhotos, shrinkPhoto } from '@/platform/photos';
 
@@ -25,7 +27,6 @@ export function usePhotoUploads(
   max: number,
 ): PhotoUploads {
   const { t } = useTranslation('photos');
-  const [preparing, setPreparing] = useState(false);
   const [sending, setSending] = useState<readonly string[]>([]);
   const [notice, setNotice] = useState<string | null>(null);
   const latest = useRef(photos);
@@ -60,20 +61,26 @@ export function usePhotoUploads(
     }
   }
 
+  const { mutateAsync: shrinkAll, isPending: preparing } = useMutation({
+    ...PREPARING_INPUT,
+    async mutationFn(uris: string[]) {
+      const picks: string[] = [];
+      for (const uri of uris) {
+        await shrinkPhoto(uri).then(
+          (pick) => picks.push(pick),
+          () => setNotice(t('unreadable')),
+        );
+      }
+      return picks;
+    },
+  });
+
   async function add(): Promise<void> {
     const replacing = max === 1;
     const room = replacing ? 1 : max - photos.length;
     const picked = await pickPhotos(room);
     setNotice(picked.length > room ? t('tooMany', { max }) : null);
-    setPreparing(true);
-    const picks: string[] = [];
-    for (const uri of picked.slice(0, room)) {
-      await shrinkPhoto(uri).then(
-        (pick) => picks.push(pick),
-        () => setNotice(t('unreadable')),
-      );
-    }
-    setPreparing(false);
+    const picks = await shrinkAll(picked.slice(0, room));
     if (picks.length > 0) change((current) => (replacing ? picks : [...current, ...picks]));
     await send(picks);
   }

@@ -12,6 +12,7 @@ test('a new request starts from the search that led to it', () => {
     geo: { lat: 22.54, lng: 0 },
   });
   expect(linkedNeedValues({ city: 'Kolkata' })).toEqual({ city: 'Kolkata', geo: null });
+  expect(linkedNeedValues({ lat: '1', lng: '2' })).toEqual({ city: '', geo: { lat: 1, lng: 2 } });
 });
 
 test('a broken link fills in nothing, and never guesses a group or half a point', () => {

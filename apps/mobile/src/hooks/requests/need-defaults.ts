@@ -57,10 +57,10 @@ export function newNeedValues({ city, country, timeZone, contactPhone }: Poster,
   };
 }
 
-/** A city without a point clears the point, which an older draft may hold for another town. */
+/** A city or a point that comes alone clears the other, which may be of another town. */
 export function linkedNeedValues(params: object): Partial<NeedValues> {
   const { lat, lng, ...need } = prefill.parse(params);
-  if (lat !== undefined && lng !== undefined) return { ...need, geo: { lat, lng } };
+  if (lat !== undefined && lng !== undefined) return { ...need, city: need.city ?? '', geo: { lat, lng } };
   return need.city ? { ...need, geo: null } : need;
 }
 

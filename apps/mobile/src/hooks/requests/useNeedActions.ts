@@ -19,10 +19,14 @@ export function useCloseNeed(id: string, onClosed: () => void): ActionState<Clos
   });
 }
 
-export function useAskDonor(id: string, donor: { id: string; displayName: string }): ActionState {
+export function useAskDonor(
+  id: string,
+  donor: { id: string; displayName: string },
+  onDone?: () => void,
+): ActionState {
   const { t } = useTranslation('requests');
   const success = t('donors.askSent', { name: donor.displayName });
-  return useAction({ perform: () => askDonor(id, donor.id), invalidate, success });
+  return useAction({ perform: () => askDonor(id, donor.id), invalidate, success, onDone });
 }
 
 export function useWithdrawOffer(need: RequestDetail): ActionState {

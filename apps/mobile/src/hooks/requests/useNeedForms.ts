@@ -1,6 +1,12 @@
 import { todayIn, withRules, type CalendarDate } from '@community/domain/core';
 import { phoneProblem } from '@community/domain/phone';
-import { offerInput, requestInput, requestProblems, type RequestDetail } from '@community/domain/requests';
+import {
+  offerInput,
+  requestInput,
+  requestProblems,
+  type RequestDetail,
+  type RequestInput,
+} from '@community/domain/requests';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { changeNeed, postNeed, sendOffer } from '@/api/requests';
@@ -14,6 +20,12 @@ export interface NeedForm {
   form: SavedForm<typeof requestInput>;
   /** The day in the request's time zone. */
   today: CalendarDate;
+}
+
+/** A repeat gives the first result. If she has closed that request since, she means a new one. */
+async function postOpenNeed(values: RequestInput, idempotencyKey: string): Promise<RequestDetail> {
+  const need = await postNeed(values, idempotencyKey);
+  return need.status === 'open' ? need : postOpenNeed(values, `after-${need.id}`);
 }
 
 /** The form that posts a request, or edits the given one. */
@@ -30,7 +42,7 @@ export function useNeedForm(saved?: RequestDetail): NeedForm {
     linked: saved ? {} : linkedNeedValues(params),
     draftKey: saved ? `request:${saved.id}` : 'request',
     save: (values, { idempotencyKey, changed }) =>
-      saved ? changeNeed(saved.id, changed) : postNeed(values, idempotencyKey),
+      saved ? changeNeed(saved.id, changed) : postOpenNeed(values, idempotencyKey),
     invalidate: ['requests'],
     success: t(saved ? 'form.saved' : 'form.posted'),
     onSaved: (need) => {

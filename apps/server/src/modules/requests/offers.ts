@@ -128,13 +128,16 @@ export async function withdrawIfUnsuitable(tx: Context, donorId: string): Promis
 
 /** After an owner has corrected the patient's group. */
 export async function dropUnsuitableOffers(tx: Context, request: RequestRow): Promise<void> {
-  await tx.db
+  const dropped = await tx.db
     .deleteFrom('responses')
     .using('donors')
     .whereRef('donors.memberId', '=', 'responses.donorId')
     .where('responses.requestId', '=', request.id)
     .where('donors.bloodGroup', 'not in', donorGroupsFor(request.bloodGroup))
+    .returning('responses.donorId')
     .execute();
+  const donorIds = dropped.map(({ donorId }) => donorId);
+  await notify(tx, request, 'request:unsuitable', donorIds);
 }
 
 /** The owner's list, in the order of arrival. */

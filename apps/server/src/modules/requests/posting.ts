@@ -82,18 +82,19 @@ function editRequest(ctx: Context, caller: Caller, id: string, edits: Partial<Re
     if (isDeepStrictEqual(request, saved)) return;
     await spend(tx, EDITS, caller);
     const groupChanged = request.bloodGroup !== saved.bloodGroup;
-    // Alerts that are still waiting name the wrong group, so their places go to the right donors.
-    if (groupChanged) request.alertsSent -= await recallAlerts(tx, id, 'request:new');
+    const moved = request.cityKey !== saved.cityKey || !isDeepStrictEqual(request.geo, saved.geo);
+    // Alerts that are still waiting name the wrong group or place, so their places go to the right donors.
+    if (groupChanged || moved) request.alertsSent -= await recallAlerts(tx, id, 'request:new');
     await tx.db
       .updateTable('requests')
       .set({ ...fields, alertsSent: request.alertsSent })
       .where('id', '=', id)
       .execute();
-    await notify(tx, request, 'request:changed', await responderIds(tx, id));
     if (groupChanged) {
       await muteAlerts(tx, id, CALLS_FOR_HELP);
       await dropUnsuitableOffers(tx, request);
     }
+    await notify(tx, request, 'request:changed', await responderIds(tx, id));
     if (owner.listed && !request.hidden) await alertNewDonors(tx, request);
     refreshScreens(tx, id);
   });

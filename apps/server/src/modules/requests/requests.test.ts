@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { BLOOD_GROUPS, donorGroupsFor } from '@community/domain/blood';
 import { addDays, todayIn } from '@community/domain/core';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
+import { setStanding } from '#modules/members';
 import { allItems, ok } from '#testing/client';
 import { serverForFile } from '#testing/suite';
 
@@ -131,6 +132,57 @@ describe('who is alerted', () => {
       ['B+'],
       ['B+'],
     ]);
+  });
+
+  it('gives the waiting alerts to the donors of a corrected city', async () => {
+    const [home, hospital] = [await town(), await town()];
+    const [wrong, right] = [await home.donor(), await hospital.donor()];
+    const { id } = await home.post();
+    const { reach } = await ok(home.owner.patch(`/requests/${id}`, { city: hospital.city }));
+    expect([await told(wrong), await told(right), reach.alerted]).toEqual([0, 1, 1]);
+  });
+
+  it('tells a donor whose offer no longer suits the corrected group not to come', async () => {
+    const { owner, donor, post } = await town();
+    const donors = [await donor({ bloodGroup: 'A+' }), await donor()];
+    const { id } = await post();
+    for (const one of donors) await ok(one.post(`/requests/${id}/respond`));
+    await ok(owner.patch(`/requests/${id}`, { bloodGroup: 'B+' }));
+    const inboxes = await Promise.all(donors.map((one) => allItems(one, '/me/alerts')));
+    expect(inboxes.map((inbox) => inbox.map(({ kind }) => kind))).toEqual([
+      ['request:unsuitable', 'request:new'],
+      ['request:changed', 'request:new'],
+    ]);
+  });
+
+  it("holds back a hidden member's call for help", async () => {
+    const [{ owner, donor, post, city }, other] = [await town(), await town()];
+    const away = await donor();
+    await post();
+    await server.ctx.transaction((tx) => setStanding(tx, owner.id, { hidden: true }));
+    const { id } = await other.post({ city });
+    const socket = await away.connect();
+    onTestFinished(socket.close);
+    expect((await socket.next('request:new')).id).toBe(id);
+  });
+
+  it('sends again what went to a dead link, unless the request has closed since', async () => {
+    const { owner, donor, post } = await town();
+    const her = await donor();
+    const { opts } = server.ctx.realtime.io.engine;
+    const usual = { ...opts };
+    onTestFinished(() => void Object.assign(opts, usual));
+    Object.assign(opts, { pingInterval: 4000, pingTimeout: 500 });
+    const dead = await her.connect();
+    const wire = dead.socket.io.engine.transport.ws._socket;
+    wire.pause().cork();
+    onTestFinished(() => void wire.destroy());
+    const [closed, open] = [await post(), await post()];
+    await ok(owner.patch(`/requests/${closed.id}`, { status: 'cancelled' }));
+    const fresh = await her.connect();
+    onTestFinished(fresh.close);
+    expect((await fresh.next('request:new')).id).toBe(open.id);
+    expect(dead.frames).toEqual([]);
   });
 
   it('sends a saved alert on the next connection, once, without the phone', async () => {
