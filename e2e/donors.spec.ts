@@ -177,3 +177,18 @@ test('A number shows on a tap, and its owner sees who looked and blocks him', as
   await expect(hers.getByText('Blocked', { exact: true })).toBeVisible();
   expect((await viewer.post(`/users/${owner.id}/contact`)).status).toBe(404);
 });
+
+test('A donor who has moved gets the new time zone, and leaving hides her number', async ({
+  server,
+  openAs,
+}) => {
+  const donor = await server.member({ contactPhone: '01712345678', phoneVisible: true });
+  await ok(donor.put('/me/donor', { bloodGroup: 'O+', city: 'Dhaka', consent: true }));
+  const page = await openAs(donor, '/donor', { timezoneId: 'America/New_York' });
+  await expect.poll(() => ok(donor.get('/me'))).toMatchObject({ timeZone: 'America/New_York' });
+  await press(page, 'Stop being a donor');
+  await expect(page.getByRole('switch', { name: 'Also hide my number' })).toBeChecked();
+  await press(page, 'Delete my donor data');
+  await expect(page.getByText('You are not a donor')).toBeVisible();
+  expect((await ok(donor.get('/me'))).phoneVisible).toBe(false);
+});

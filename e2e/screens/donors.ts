@@ -50,4 +50,7 @@ export const tour: Tour = async ({ server, openAs, look }) => {
   }
   await press('Pause');
   await show('pause', 'Last paused day');
+  await page.keyboard.press('Escape');
+  await press('Stop being a donor');
+  await show('leave', 'Also hide my number');
 };

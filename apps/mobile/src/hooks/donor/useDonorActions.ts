@@ -1,6 +1,7 @@
 import type { DonorChanges } from '@community/domain/donors';
 import { useTranslation } from 'react-i18next';
 import { addDonationToday, changeDonor, confirmDonor, deleteDonation, removeDonor } from '@/api/donor';
+import { saveMe } from '@/api/me';
 import { useAction, type ActionState } from '@/hooks/form/useAction';
 import { DONOR_RESOURCES as invalidate, useShowDonor } from './useMyDonor';
 
@@ -33,8 +34,16 @@ export function useDeleteDonation(onDone: () => void): ActionState<string> {
   return useAction({ perform: deleteDonation, invalidate, onDone });
 }
 
-export function useStopBeingDonor(): ActionState {
+export function useStopBeingDonor(): ActionState<{ hidePhone: boolean }> {
   const { t } = useTranslation('donor');
   const show = useShowDonor();
-  return useAction({ perform: removeDonor, invalidate, success: t('leave.done'), onDone: () => show(null) });
+  return useAction({
+    async perform({ hidePhone }) {
+      if (hidePhone) await saveMe({ phoneVisible: false });
+      await removeDonor();
+    },
+    invalidate: [...invalidate, 'me'],
+    success: t('leave.done'),
+    onDone: () => show(null),
+  });
 }

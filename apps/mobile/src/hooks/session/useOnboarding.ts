@@ -1,11 +1,10 @@
-import { timeZoneName } from '@community/domain/core';
 import { type Invitation, readInvitation } from '@community/domain/donors';
 import { onboardingInput } from '@community/domain/members';
-import { getCalendars } from 'expo-localization';
 
 import { type SavedForm, useSavedForm } from '@/hooks/form/useSavedForm';
 import { usePendingLink } from '@/store/pending-link';
 
+import { deviceZone } from './useDeviceZone';
 import { useSaveMe } from './useMe';
 
 /** The place of the blood drive whose link she followed, if she did. */
@@ -24,7 +23,6 @@ export function useOnboarding(): SavedForm<typeof onboardingInput> {
     // The country is not guessed from the device: many phones are set to American English wherever they are.
     defaults: { displayName: '', country, city, geo: null },
     draftKey: 'onboarding',
-    save: (values) =>
-      mutateAsync({ ...values, timeZone: timeZoneName.safeParse(getCalendars()[0]?.timeZone).data }),
+    save: (values) => mutateAsync({ ...values, timeZone: deviceZone() }),
   });
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Note } from '@/components/ui/Note';
+import { RowGroup, SwitchRow } from '@/components/ui/Rows';
 import { WideButton } from '@/components/ui/WideButton';
 import { useDonatedToday, useStopBeingDonor } from '@/hooks/donor/useDonorActions';
 import { useMe } from '@/hooks/session/useMe';
@@ -50,6 +51,8 @@ export function InviteButton(): ReactNode {
 export function LeaveButton(): ReactNode {
   const { t } = useTranslation('donor');
   const [asking, setAsking] = useState(false);
+  const [hide, setHide] = useState(true);
+  const { phoneVisible } = useMe();
   const leave = useStopBeingDonor();
   return (
     <>
@@ -62,8 +65,19 @@ export function LeaveButton(): ReactNode {
         confirmLabel={t('leave.confirm')}
         icon="trash-outline"
         loading={leave.running}
-        onConfirm={() => leave.run()}
-      />
+        onConfirm={() => leave.run({ hidePhone: phoneVisible && hide })}
+      >
+        {phoneVisible && (
+          <RowGroup>
+            <SwitchRow
+              label={t('leave.hidePhone')}
+              detail={t('leave.hidePhoneDetail')}
+              value={hide}
+              onChange={setHide}
+            />
+          </RowGroup>
+        )}
+      </ConfirmSheet>
     </>
   );
 }
