@@ -1,7 +1,7 @@
 import { wordsOf } from '@community/domain/search';
 import { sql, type RawBuilder } from 'kysely';
 
-const MAX_QUERY_WORDS = 12;
+export const MAX_QUERY_WORDS = 12;
 const LINKING_WORDS = new Set(['of', 'and', 'the', 'for', 'de']);
 
 /** The value of a `tsvector` column that holds the folded words of these texts. */
@@ -9,12 +9,15 @@ export function searchWords(...texts: (string | null | undefined)[]): RawBuilder
   return sql`array_to_tsvector(${wordsOf(texts.join(' '))}::text[])`;
 }
 
-/** The `tsquery` for words that start with each word typed. A single letter must match whole; no word, nothing. */
-export function prefixQuery(typed: string): RawBuilder<string | null> {
-  const words = wordsOf(typed).slice(0, MAX_QUERY_WORDS);
+/** The text of a `tsquery` for words that start with each of these. A single letter must match whole. */
+export function startsOf(words: string[]): string {
   // A word holds only letters, digits, + and #, so quoting it needs no escapes.
-  const query = words.map((word) => `'${word}'${[...word].length > 1 ? ':*' : ''}`).join(' & ');
-  return sql`${query || null}::tsquery`;
+  return words.map((word) => `'${word}'${[...word].length > 1 ? ':*' : ''}`).join(' & ');
+}
+
+/** The `tsquery` for words that start with each word typed. With no word, it finds nothing. */
+export function prefixQuery(typed: string): RawBuilder<string | null> {
+  return sql`${startsOf(wordsOf(typed).slice(0, MAX_QUERY_WORDS)) || null}::tsquery`;
 }
 
 /** "BUET" for "Bangladesh University of Engineering and Technology". */

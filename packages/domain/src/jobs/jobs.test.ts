@@ -24,6 +24,9 @@ describe("a job's text", () => {
     ['Node.js and Objective-C', 'C'],
     ['You go the extra mile', 'Go'],
     ['Net salary is paid monthly', '.NET'],
+    ['Our office is in Block C, Banani', 'C'],
+    ['You will excel under pressure', 'Excel'],
+    ['Fill 500 ml bottles', 'Machine learning'],
     ['Wound dressing and elder care', 'Wound care'],
     ['Anything', '🙂'],
   ])('"%s" does not name %s', (description, skill) => {

@@ -3,8 +3,17 @@ import { isKnownSkill, knownSkillsIn, skillKey } from '../seekers';
 
 /** Only the start of a longer skill, title or post is compared. */
 const MOST_WORDS = { skill: 5, wantedTitle: 4, jobTitle: 10, post: 1500 };
-/** Written like this, these are not the skills Go, Word, Swift, R and .NET. */
-const EVERYDAY = /\b(?:go|word|swift|R&D)\b|(?<!\.)\b[Nn]et\b/g;
+/** Written like this, these are not the skills Go, Word, Swift, R, .NET, Excel, React, Machine learning and C. */
+const EVERYDAY = new RegExp(
+  [
+    /\b(?:go|word|swift|R&D)\b|(?<!\.)\b[Nn]et\b/,
+    /\b(?:will|to|who|must) (?:excel|react)\b|\bexcel (?:at|in)\b|\breact (?:to|quickly|fast)\b|\d ?m[lL]\b/,
+    /\b(?:[Bb]lock|[Ss]ector|[Ss]ection|[Gg]rade|[Cc]lass|[Vv]itamin|[Hh]epatitis)[ #:-]+[CR]\b/,
+  ]
+    .map(({ source }) => source)
+    .join('|'),
+  'g',
+);
 
 type Post = { title: string; description: string };
 

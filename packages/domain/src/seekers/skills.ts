@@ -43,20 +43,28 @@ const USUAL_NAMES = new Map(
 const LONGEST_NAME_WORDS = 3;
 let namesByWords: Map<string, string> | undefined;
 
-/** The usual names of the known skills among a text's words. The longest name wins, so "Node.js" is not also JS. */
-export function knownSkillsIn(words: string[]): string[] {
+export interface Phrase {
+  words: string[];
+  /** The usual name of the known skill that they spell. */
+  skill?: string;
+}
+
+/** Cuts a text into known skills and single other words. The longest name wins, so "Node.js" is not also JS. */
+export function phrasesIn(words: string[]): Phrase[] {
   namesByWords ??= new Map([...USUAL_NAMES].map(([key, name]) => [wordsOf(key).join(''), name]));
-  const found = new Set<string>();
-  for (let at = 0; at < words.length; at += 1) {
-    for (let length = LONGEST_NAME_WORDS; length > 0; length -= 1) {
-      const name = namesByWords.get(words.slice(at, at + length).join(''));
-      if (!name) continue;
-      found.add(name);
-      at += length - 1;
-      break;
-    }
+  const phrases: Phrase[] = [];
+  for (let at = 0; at < words.length;) {
+    const run = words.slice(at, at + LONGEST_NAME_WORDS);
+    while (run.length > 1 && !namesByWords.has(run.join(''))) run.pop();
+    phrases.push({ words: run, skill: namesByWords.get(run.join('')) });
+    at += run.length;
   }
-  return [...found];
+  return phrases;
+}
+
+/** The usual names of the known skills among a text's words. */
+export function knownSkillsIn(words: string[]): string[] {
+  return [...new Set(phrasesIn(words).flatMap(({ skill }) => skill ?? []))];
 }
 
 export function isKnownSkill(written: string): boolean {

@@ -8,7 +8,7 @@ import { coded, filterConditions, textConditions, wordsIn } from './conditions';
 import { regionOf, regionsAround } from './regions';
 import { FIELD } from './terms';
 import { allOf, anyOf, NOBODY, term, type Condition } from './tsquery';
-import { spellingsOf } from './vocabulary';
+import { spellingsOf, wholeNameTerm } from './vocabulary';
 
 export interface Band {
   wanted: Condition;
@@ -28,7 +28,10 @@ export async function bandsOf(ctx: Context, viewer: Viewer, filters: SharedFilte
   const asked = filterConditions(filters, known);
   const text = filters.q ? textConditions(filters.q, known) : null;
   const ranked = text && (circle ? [text.asTyped.slice(-1), text.withSlips.slice(-1)] : Object.values(text));
-  const ways: Condition[] = ranked?.flat() ?? [EVERYONE];
+  // Classmates from Dhaka College come before those from Dhaka City College.
+  const sameInstitute =
+    filters.institute && !circle ? [term('', wholeNameTerm('institute', filters.institute))] : [];
+  const ways: Condition[] = ranked?.flat() ?? [...sameInstitute, EVERYONE];
   return ways.flatMap((way, at) => {
     const better = ways.slice(0, at);
     const band = (...place: Condition[]): Band => ({

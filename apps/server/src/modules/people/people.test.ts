@@ -74,6 +74,15 @@ describe('searching people', () => {
     expect(await suggested('buet')).toEqual([institute]);
   });
 
+  it('lists classmates before those from an institute with a longer name', async () => {
+    for (const institute of ['Tarn City College', 'Tarn College', 'Tarn Medical College', 'Tarn College']) {
+      const member = await server.member({ displayName: institute });
+      await ok(member.post('/me/education', { institute, batchYear: 2011 }));
+    }
+    const found = await names({ institute: 'tarn college', batchYear: '2011' });
+    expect(found.map((name) => name === 'Tarn College')).toEqual([true, true, false, false]);
+  });
+
   it('finds only donors by blood group, and "All" keeps to the types that have the filter', async () => {
     const donor = await server.member({ displayName: 'Rare Donor', city: 'ঢাকা' });
     await ok(donor.put('/me/donor', { bloodGroup: 'AB-', city: 'Dhaka', consent: true }));

@@ -22,9 +22,12 @@ export interface Name {
   text: string;
 }
 
+export const wholeNameTerm = (field: SuggestedField, text: string): string =>
+  WHOLE[field] + codeOf(field, fold(text));
+
 export function namesOf({ profession, education }: Facts): Name[] {
   const named = (field: SuggestedField, text: string): Name => ({
-    term: WHOLE[field] + codeOf(field, fold(text)),
+    term: wholeNameTerm(field, text),
     text,
   });
   const institutes = education.map(({ institute }) => named('institute', institute));

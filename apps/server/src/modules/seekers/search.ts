@@ -1,5 +1,5 @@
 import { recordId, todayIn } from '@community/domain/core';
-import { circleOf, wordsOf, type Circle } from '@community/domain/search';
+import { circleOf, type Circle } from '@community/domain/search';
 import {
   candidate,
   candidateFilters,
@@ -14,6 +14,7 @@ import type { Context } from '#platform/context';
 import type { SearchSource } from '#platform/feature';
 import { firstMatches, type IndexedOrder, type Matching } from '#platform/first-matches';
 import { timeKey, type Keyed, type Window } from '#platform/paging';
+import { typedWords } from '#platform/text-search';
 import type { Viewer } from '#platform/viewer';
 import { candidatesFor } from './public-view';
 import { tagsWanted } from './terms';
@@ -36,7 +37,11 @@ function inOneEntry(
   batchYear?: number | null,
 ): RawBuilder<boolean> {
   const column = sql.ref(table === 'work' ? 'entry.companyKey' : 'entry.instituteKey');
-  const checks = wordsOf(name).map((word) => sql`and strpos(${column}, ${word}) > 0`);
+  const asInitials = (word: string): string | null =>
+    /^[a-z]{2,8}$/.test(word) ? `\\m${[...word].join('.*\\m')}` : null;
+  const checks = typedWords(name).map(
+    (word) => sql`and (strpos(${column}, ${word}) > 0 or ${column} ~ ${asInitials(word)})`,
+  );
   if (batchYear != null) checks.push(sql`and entry.batch_year = ${batchYear}`);
   return sql`(select count(*) > 0 from ${sql.table(table)} entry
     where entry.member_id = seekers.member_id ${sql.join(checks, sql` `)})`;

@@ -6,6 +6,7 @@ import { skillKey, skillName, type CandidateFilters, type OwnSeeker } from '@com
 import { onSphere } from '#modules/finder';
 import { cityKeyOf } from '#modules/places';
 import { quoted, tagged, tagsFrom } from '#platform/tags';
+import { initialsOf, typedWords } from '#platform/text-search';
 
 type Person = Pick<OwnProfile, 'displayName' | 'profession' | 'country' | 'city' | 'geo'> & {
   headline?: string | null;
@@ -33,7 +34,7 @@ export function termsOf(
     country: places.map(({ country }) => country),
     language: seeker.languages.map(({ name }) => languageKey(name)),
     profession: wordsOf(person.profession ?? ''),
-    institute: person.education.flatMap(({ institute }) => wordsOf(institute)),
+    institute: person.education.flatMap(({ institute }) => wordsOf(`${institute} ${initialsOf(institute)}`)),
     batch: person.education.map(({ batchYear }) => batchYear),
     workplace: person.work.flatMap(({ company }) => wordsOf(company)),
   });
@@ -41,7 +42,12 @@ export function termsOf(
     [person.displayName, person.headline, person.profession, person.city, seeker.summary],
     [...seeker.titles, ...seeker.skills, ...seeker.skills.map(skillName)],
     [...seeker.projects, ...seeker.certificates].map(({ name }) => name),
-    person.education.flatMap(({ institute, degree, subject }) => [institute, degree, subject]),
+    person.education.flatMap(({ institute, degree, subject }) => [
+      institute,
+      initialsOf(institute),
+      degree,
+      subject,
+    ]),
     person.work.flatMap(({ company, role }) => [company, role]),
   ];
   const words = [...wordsOf(texts.flat().join(' ')).map(quoted), ...tags.map(tagged)];
@@ -57,7 +63,7 @@ export function termsOf(
 export function tagsWanted(filters: CandidateFilters, homeCountry: string): string[] {
   const { city, country, language } = filters;
   const words = (text?: string | null): (typeof text)[] =>
-    text && wordsOf(text).length > 0 ? wordsOf(text) : [text];
+    text && wordsOf(text).length > 0 ? typedWords(text) : [text];
   return tagsFrom({
     category: [filters.jobCategory],
     type: [filters.jobType],

@@ -1,9 +1,9 @@
 import { skillPhrase } from '@community/domain/jobs';
-import { wordsOf } from '@community/domain/search';
-import { isKnownSkill, skillName } from '@community/domain/seekers';
+import { wordsInOrder, wordsOf } from '@community/domain/search';
+import { phrasesIn, type Phrase } from '@community/domain/seekers';
 import { sql, type RawBuilder } from 'kysely';
 import { allOf, anyOf, asQuery, quoted, tagged } from '#platform/tags';
-import { prefixQuery } from '#platform/text-search';
+import { MAX_QUERY_WORDS, startsOf } from '#platform/text-search';
 
 /** Skills with a name that begins unrelated words, as "Java" begins JavaScript and "Excel" excellent. */
 const MATCHED_WHOLE = new Set([
@@ -22,10 +22,15 @@ const MATCHED_WHOLE = new Set([
 ]);
 
 /** A known skill is found under any of its names, besides the words that begin as typed. */
+function phraseQuery({ words, skill }: Phrase): string {
+  if (!skill) return startsOf(words);
+  const asTyped = MATCHED_WHOLE.has(skill) ? allOf(words.map(quoted)) : startsOf(words);
+  return anyOf([...new Set([tagged(skillPhrase(skill)), allOf(wordsOf(skill).map(quoted)), asTyped])]);
+}
+
 function textQuery(typed: string): RawBuilder<string | null> {
-  if (!isKnownSkill(typed)) return prefixQuery(typed);
-  const skill = asQuery(anyOf([tagged(skillPhrase(typed)), allOf(wordsOf(skillName(typed)).map(quoted))]));
-  return MATCHED_WHOLE.has(skillName(typed)) ? skill : sql`(${skill} || ${prefixQuery(typed)})`;
+  const phrases = phrasesIn(wordsInOrder(typed).slice(0, MAX_QUERY_WORDS));
+  return sql`${allOf(phrases.map(phraseQuery)) || null}::tsquery`;
 }
 
 /** The `tsquery` for seekers or jobs that have the typed text and all of the tags. */
