@@ -78,4 +78,13 @@ test('Apply copies a contact that is no link, and a shared profile can be taken 
   await page.goto('/jobs/interests');
   await page.getByRole('button', { name: 'Stop sharing' }).click();
   await expect.poll(access).toBe(404);
+
+  await ok(seeker.post(`/jobs/${job.id}/interest`, { shareProfile: true }));
+  const his = await openAs(poster);
+  await his.getByTestId('alert-banner').getByRole('button').first().click();
+  await expect(his.getByRole('tab', { name: /^Shared/, selected: true })).toBeVisible();
+  await page.goto(`/jobs/${job.id}`);
+  await page.getByRole('button', { name: 'Apply' }).click();
+  await page.getByRole('switch', { name: 'Share my seeker profile', checked: true }).click();
+  await expect.poll(access).toBe(404);
 });

@@ -8,7 +8,7 @@ import type {
 } from '@community/domain/jobs';
 import { api } from './client';
 
-export const getInterest = (jobId: string, signal: AbortSignal): Promise<InterestState> =>
+export const getInterest = (jobId: string, signal?: AbortSignal): Promise<InterestState> =>
   api.get(`/jobs/${jobId}/interest`, { signal });
 
 export const saveInterest = (jobId: string, shareProfile: boolean): Promise<InterestState> =>

@@ -8,7 +8,7 @@ import { Column } from '@/components/ui/Layout';
 import { RowGroup, SwitchRow } from '@/components/ui/Rows';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { useInterest, useSaveInterest } from '@/hooks/jobs/useInterests';
+import { useInterest, useInterestActions, useSaveInterest } from '@/hooks/jobs/useInterests';
 import { isWholeJob, type KeptJob } from '@/hooks/jobs/useJobs';
 import { copyText } from '@/platform/clipboard';
 import { openLink } from '@/platform/open-link';
@@ -47,7 +47,10 @@ function ApplySheet({
 }): ReactNode {
   const { t } = useTranslation('jobs');
   const [choice, setChoice] = useState<boolean>();
-  const share = choice ?? interest?.shared ?? false;
+  const share = choice ?? interest?.shared;
+  const { takeBack } = useInterestActions(job.id);
+  // A share that stands ends with the switch, even if she then only closes the sheet.
+  const choose = (on: boolean): void => (!on && interest?.shared ? takeBack.run() : setChoice(on));
   const save = useSaveInterest(job.id, onClose);
   const link = contactLinkOf(job.applyContact, job.country);
   // The contact is used within the tap, as browsers demand, and so does not wait for the server.
@@ -86,8 +89,9 @@ function ApplySheet({
           <SwitchRow
             label={t('apply.share')}
             detail={t('apply.shareDetail', { name: job.owner.displayName })}
-            value={share}
-            onChange={setChoice}
+            value={share ?? false}
+            disabled={takeBack.running}
+            onChange={choose}
           />
         </RowGroup>
       )}

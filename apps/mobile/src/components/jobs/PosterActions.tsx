@@ -1,3 +1,4 @@
+import { todayIn } from '@community/domain/core';
 import type { JobSummary } from '@community/domain/jobs';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
@@ -10,14 +11,17 @@ import { Note } from '@/components/ui/Note';
 import { WideButton } from '@/components/ui/WideButton';
 import { useInterest } from '@/hooks/jobs/useInterests';
 import { usePosterActions } from '@/hooks/jobs/usePosterActions';
+import { useMe } from '@/hooks/session/useMe';
 
 export function PosterActions({ job }: { job: JobSummary }): ReactNode {
   const { t } = useTranslation('jobs');
   const { toggle } = usePosterActions(job);
   const count = useInterest(job.id).data?.count;
+  const today = todayIn(useMe().timeZone, new Date());
+  const over = job.status === 'expired' || (job.status === 'closed' && job.expiresAt < today);
   return (
     <>
-      {job.status === 'expired' && <Note tone="info">{t('owner.expired')}</Note>}
+      {over && <Note tone="info">{t('owner.expired')}</Note>}
       <WideButton
         icon="people-outline"
         label={t('candidates.title')}
@@ -32,7 +36,7 @@ export function PosterActions({ job }: { job: JobSummary }): ReactNode {
           label={t('form.edit')}
           onPress={() => router.push(`/jobs/${job.id}/edit`)}
         />
-        {job.status !== 'expired' && (
+        {!over && (
           <Button
             grow
             small

@@ -18,10 +18,11 @@ export function useInterests(): PagedListState<JobInterest> {
   return usePagedList({ key: ['seekers', 'interests'], fetchPage: listInterests });
 }
 
-/** Records an interest. Its input is whether the seeker profile is shared with the poster. */
-export function useSaveInterest(jobId: string, onDone: () => void): ActionState<boolean> {
+/** Records an interest. Its input is whether the seeker profile is shared with the poster; undefined leaves that as it is. */
+export function useSaveInterest(jobId: string, onDone: () => void): ActionState<boolean | undefined> {
   return useAction({
-    perform: (shareProfile: boolean) => saveInterest(jobId, shareProfile),
+    perform: async (share: boolean | undefined) =>
+      saveInterest(jobId, share ?? (await getInterest(jobId)).shared),
     invalidate,
     onDone,
   });

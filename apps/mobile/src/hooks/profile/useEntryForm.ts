@@ -10,7 +10,7 @@ import {
   type WorkInput,
 } from '@community/domain/members';
 import type { FieldValues } from 'react-hook-form';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { addEntry, changeEntry, deleteEntry, type EntryKind } from '@/api/people';
 import { useAction } from '@/hooks/form/useAction';
 import { useSavedForm, type FormHandle } from '@/hooks/form/useSavedForm';
@@ -28,10 +28,15 @@ export interface EntrySubject {
 const invalidate = ['me', 'users', 'seeker', 'seekers'];
 const thisYear = (): number => new Date().getFullYear();
 
-const SCHEMAS = {
-  education: withRules(educationInput, (entry) => educationProblems(entry, thisYear())),
-  work: withRules(workInput, (entry) => workProblems(entry, thisYear())),
-};
+/** An imported job may lack its employer or its title, and need not gain it to be edited. */
+function schemaOf(kind: EntryKind, saved: FieldValues | null): z.ZodType {
+  if (kind === 'education') return withRules(educationInput, (entry) => educationProblems(entry, thisYear()));
+  const field = (name: 'company' | 'role'): z.ZodType<string> =>
+    saved?.[name] === '' ? z.literal('').or(workInput.shape[name]) : workInput.shape[name];
+  const work = workInput.extend({ company: field('company'), role: field('role') });
+  return withRules(work, (entry) => workProblems(entry, thisYear()));
+}
+
 const TYPED_FIELDS = {
   education: ['institute', 'degree', 'subject', 'fromYear', 'batchYear', 'description'],
   work: ['company', 'role', 'fromYear', 'toYear', 'description'],
@@ -53,7 +58,7 @@ export function useEntryForm(
   onSaved: () => void,
 ): FormHandle<FieldValues, EntryInput> {
   return useSavedForm({
-    schema: SCHEMAS[kind] as z.ZodType<EntryInput, FieldValues>,
+    schema: schemaOf(kind, entry) as z.ZodType<EntryInput, FieldValues>,
     defaults: defaultsOf(kind, entry ?? { onProfile: !hiddenAtFirst }),
     draftKey: `${kind}:${entry?.id ?? (hiddenAtFirst ? 'newHidden' : 'new')}`,
     save: (values, { changed, idempotencyKey }) =>

@@ -3,6 +3,7 @@ import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-q
 import { useTranslation } from 'react-i18next';
 import { changeSeeker, fetchMySeeker, removeSeeker, takeShareBack } from '@/api/seeker';
 import { useAction, type ActionState } from '@/hooks/form/useAction';
+import { dropDrafts } from '@/hooks/form/useDraft';
 
 const MY_SEEKER_KEY = ['seekers', 'mine'];
 
@@ -31,7 +32,10 @@ export function useDeleteSeeker(): ActionState {
     perform: removeSeeker,
     invalidate: SEEKER_RESOURCES,
     success: t('remove.done'),
-    onDone: () => show(null),
+    onDone: () => {
+      dropDrafts('seeker');
+      show(null);
+    },
   });
 }
 

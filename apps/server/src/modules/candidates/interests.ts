@@ -2,7 +2,7 @@ import { DAY_MS, type Page, type PageQuery } from '@community/domain/core';
 import type { InterestState, JobInterest } from '@community/domain/jobs';
 import { sendAlerts } from '#modules/alerts';
 import { onShowTo, readJob, selectJobs } from '#modules/jobs';
-import { lockMember, visibleTo } from '#modules/members';
+import { lockMember } from '#modules/members';
 import { readSeeker } from '#modules/seekers';
 import type { Context } from '#platform/context';
 import { refuse } from '#platform/errors';
@@ -12,12 +12,14 @@ import { endSharing, startSharing, stillShared, takeBackShare } from './sharing'
 
 const INTERESTS: Limit = { name: 'jobInterests', windowMs: DAY_MS, perAccount: 200 };
 
-async function countInterested(ctx: Context, posterId: string, jobId: string): Promise<number> {
+/** Blocks do not count here: by blocking members in turn, a poster could tell who is interested. */
+async function countInterested(ctx: Context, jobId: string): Promise<number> {
   const { count } = await ctx.db
     .selectFrom('jobInterests')
+    .innerJoin('members', 'members.id', 'jobInterests.memberId')
     .select((eb) => eb.cast<number>(eb.fn.countAll(), 'integer').as('count'))
     .where('jobId', '=', jobId)
-    .where(visibleTo(posterId, 'jobInterests.memberId'))
+    .where('members.listed', '=', true)
     .executeTakeFirstOrThrow();
   return count;
 }
@@ -35,7 +37,7 @@ export async function readInterest(ctx: Context, memberId: string, jobId: string
     interested: interest !== undefined,
     shared: interest?.shared ?? false,
     canShare: (await readSeeker(ctx, memberId)) !== null,
-    count: ownerId === memberId ? await countInterested(ctx, memberId, jobId) : null,
+    count: ownerId === memberId ? await countInterested(ctx, jobId) : null,
   };
 }
 

@@ -25,6 +25,12 @@ export async function startSharing(tx: Context, memberId: string, posterId: stri
 
 /** Ends the share for one job. The poster keeps access only if she also shared for another of his. */
 export async function endSharing(tx: Context, memberId: string, jobId: string): Promise<void> {
+  // Without the lock, two shares that end at once would each count on the other.
+  await sql`
+    select from seeker_shares
+    where seeker_id = ${memberId} and poster_id = (select owner_id from jobs where id = ${jobId}) for update`.execute(
+    tx.db,
+  );
   const ended = await tx.db
     .updateTable('jobInterests')
     .from('jobs')
@@ -57,6 +63,7 @@ export async function endSharesFor(tx: Context, jobId: string): Promise<void> {
     .selectFrom('jobInterests')
     .select('memberId')
     .where((eb) => eb.and({ jobId, shared: true }))
+    .orderBy('memberId')
     .execute();
   for (const { memberId } of sharers) await endSharing(tx, memberId, jobId);
 }

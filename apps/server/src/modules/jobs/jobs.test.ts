@@ -120,6 +120,28 @@ describe('an interest', () => {
     expect((await seeker.post(`/jobs/${id}/interest`)).body.error.code).toBe('notOpen');
   });
 
+  it('is counted whether or not the poster blocks her, so that he cannot tell who it is', async () => {
+    const [poster, seeker] = [await server.member(), await seekerIn('Dhaka')];
+    const { id } = await post(poster);
+    await ok(seeker.post(`/jobs/${id}/interest`));
+    await ok(poster.put(`/me/blocks/${seeker.id}`));
+    expect((await ok(poster.get(`/jobs/${id}/interest`))).count).toBe(1);
+  });
+
+  it('ends her share when she takes it back from one job while he deletes the other', async () => {
+    const [poster, seeker] = [await server.member(), await seekerIn('Dhaka')];
+    for (let round = 0; round < 5; round += 1) {
+      const [first, second] = [await post(poster), await post(poster)];
+      for (const { id } of [first, second])
+        await ok(seeker.post(`/jobs/${id}/interest`, { shareProfile: true }));
+      await Promise.all([
+        ok(seeker.delete(`/jobs/${first.id}/interest/share`)),
+        ok(poster.delete(`/jobs/${second.id}`)),
+      ]);
+      expect((await poster.get(`/seekers/${seeker.id}`)).status).toBe(404);
+    }
+  });
+
   it('keeps a share to the job that it was made for, and ends it with that job', async () => {
     const [poster, seeker] = [await server.member(), await seekerIn('Dhaka')];
     const [first, second] = [await post(poster), await post(poster)];
@@ -216,5 +238,6 @@ it('finds the words that begin with a known skill, unless they mean something el
 
   for (const [at, q] of ['graphic design', 'sales', 'রান্না', 'JS'].entries())
     expect(await titlesFor(q)).toEqual([titles[at]]);
-  expect(await titlesFor('Java')).toEqual([]);
+  expect(await titlesFor('JS developer')).toEqual([titles[3]]);
+  for (const q of ['Java', 'Java developer']) expect(await titlesFor(q)).toEqual([]);
 });

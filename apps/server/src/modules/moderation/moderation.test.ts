@@ -102,6 +102,25 @@ describe('review', () => {
     });
   });
 
+  it('shows what a seeker wrote for employers, only if it was visible', async () => {
+    for (const visible of [true, false]) {
+      const target = await server.member();
+      const links = [{ url: 'https://example.org/pay-first' }];
+      await ok(
+        target.put('/me/seeker', {
+          categories: [],
+          types: [],
+          experienceYears: 0,
+          skills: [],
+          links,
+          visible,
+        }),
+      );
+      await reportThrice(target.id);
+      expect((await caseOf(target.id)).text.includes('pay-first')).toBe(visible);
+    }
+  });
+
   it('takes one verdict for a case, and none from its subject', async () => {
     const [target, reporter] = (await members(2)) as [TestMember, TestMember];
     await ok(report(reporter, target.id));

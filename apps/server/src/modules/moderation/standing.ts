@@ -1,5 +1,6 @@
 import type { ModerationAction } from '@community/domain/trust';
 import { lockMember, setStanding } from '#modules/members';
+import { readSeeker } from '#modules/seekers';
 import type { Context } from '#platform/context';
 import { runHooks, type Reportable } from '#platform/feature';
 import { record } from './log';
@@ -9,6 +10,15 @@ export async function suspend(tx: Context, memberId: string): Promise<void> {
   if ((await lockMember(tx, memberId)).suspended) return;
   await setStanding(tx, memberId, { suspended: true });
   await runHooks(tx, (feature) => feature.onMemberWithdrawn?.(tx, memberId));
+}
+
+/** What she has written for employers, unless it is hidden from them. */
+async function seekerTexts(ctx: Context, memberId: string): Promise<(string | null | undefined)[]> {
+  const seeker = await readSeeker(ctx, memberId);
+  if (!seeker?.visible) return [];
+  const { titles, summary, skills, links, projects, certificates } = seeker;
+  const entries = [...links, ...projects, ...certificates].flatMap((entry) => Object.values(entry).join(' '));
+  return [titles.join(', '), summary, skills.join(', '), ...entries];
 }
 
 export const reportableMember: Reportable = {
@@ -21,7 +31,9 @@ export const reportableMember: Reportable = {
       .where('onboarded', '=', true)
       .executeTakeFirst();
     if (!member) return null;
-    const text = [member.headline, member.profession, member.city].filter(Boolean).join('\n');
+    const text = [member.headline, member.profession, member.city, ...(await seekerTexts(ctx, id))]
+      .filter(Boolean)
+      .join('\n');
     return { ownerId: id, title: member.displayName, text };
   },
   setHidden: (tx, id, hidden) => setStanding(tx, id, { hidden }),

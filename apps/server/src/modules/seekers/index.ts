@@ -19,6 +19,9 @@ export const seekersFeature: Feature = {
     await unshareProfile(tx, blockerId, blockedId);
     await unshareProfile(tx, blockedId, blockerId);
   },
+  async onMemberWithdrawn(tx, memberId) {
+    await tx.db.deleteFrom('seekerShares').where('posterId', '=', memberId).execute();
+  },
   exportMember: async (ctx, memberId) => ({
     seeker: await readSeeker(ctx, memberId),
     seekerShares: await ctx.db

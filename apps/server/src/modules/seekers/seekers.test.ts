@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { requestDeletion } from '#modules/deletion';
 import { allItems, ok } from '#testing/client';
 import type { TestMember } from '#testing/server';
 import { serverForFile } from '#testing/suite';
@@ -95,6 +96,13 @@ describe('a hidden seeker', () => {
     expect([await statusOf(hidden, poster), await find('skill=origami', poster)]).toEqual([404, []]);
     expect(await allItems(hidden, '/me/seeker/shares')).toEqual([]);
   });
+
+  it('is no longer shared with a poster who asks for deletion', async () => {
+    const [hidden, poster] = [await seeker({ visible: false }), await server.member()];
+    await shareProfile(server.ctx, hidden.id, poster.id);
+    await requestDeletion(server.ctx, poster.id);
+    expect(await allItems(hidden, '/me/seeker/shares')).toEqual([]);
+  });
 });
 
 describe('candidate search', () => {
@@ -166,6 +174,9 @@ describe('candidate search', () => {
     expect(await find('institute=rajshahi university&batchYear=2016')).toEqual([member.id]);
     expect(await find('institute=Dhaka College&batchYear=2016')).toEqual([]);
     expect(await find('institute=Dhaka University')).toEqual([]);
+    expect(await find('institute=The College of Dhaka')).toEqual([member.id]);
+    expect(await find('institute=DC&batchYear=2012')).toEqual([member.id]);
+    expect(await find('institute=DC&batchYear=2016')).toEqual([]);
   });
 
   it('pages without gaps, newest or nearest first', async () => {

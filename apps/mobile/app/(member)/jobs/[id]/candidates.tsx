@@ -12,8 +12,8 @@ import { useJobCandidates } from '@/hooks/jobs/useMatches';
 
 export default function JobCandidatesScreen(): ReactNode {
   const { t } = useTranslation('jobs');
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const [view, setView] = useState<CandidateView>('matching');
+  const { id, view: linked } = useLocalSearchParams<{ id: string; view?: string }>();
+  const [view, setView] = useState<CandidateView>(linked === 'shared' ? linked : 'matching');
   const { data: job } = useJob(id);
   const canInvite = view === 'matching' && job?.status === 'open';
   const views = CANDIDATE_VIEWS.map((value) => ({ value, label: t(`candidates.${value}`) }));
