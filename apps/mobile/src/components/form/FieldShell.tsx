@@ -70,7 +70,7 @@ export function FieldShell({
 
 const styles = StyleSheet.create({
   shell: { gap: 7 },
-  head: { rowGap: 0 },
+  head: { rowGap: 0, columnGap: 4 },
   label: { flexShrink: 1 },
   fill: { flex: 1 },
 });
