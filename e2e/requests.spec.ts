@@ -25,6 +25,12 @@ async function postInForm(page: Page, group: string): Promise<void> {
   await expect(page.getByRole('heading', { name: 'Your request' })).toBeVisible();
 }
 
+async function postAndLoseReply(page: Page): Promise<void> {
+  await page.route('**/api/requests', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await fillAndPost(page, 'A+');
+  await expect(button(page, 'Retry')).toBeVisible();
+}
+
 /** Presses a button, and then its twin in the sheet that asks. */
 async function confirm(page: Page, name: string): Promise<void> {
   await button(page, name).first().click();
@@ -92,14 +98,27 @@ test('When the reply to a third request is lost, sending it again opens it', asy
   const owner = await server.member({ city });
   for (const place of ['First', 'Second']) await addNeed(server, owner, { city, place });
   const page = await openAs(owner, '/requests/new');
-  await page.route('**/api/requests', (route) => route.fetch().then(() => route.abort()), { times: 1 });
-  await fillAndPost(page, 'A+');
-  await expect(button(page, 'Retry')).toBeVisible();
+  await postAndLoseReply(page);
 
   await Promise.all([page.waitForResponse(/view=mine/), page.reload()]);
   await button(page, 'Post request').click();
   await expect(page.getByRole('heading', { name: 'Your request' })).toBeVisible();
   expect((await ok(owner.get('/requests?view=mine'))).items).toHaveLength(3);
+});
+
+test('A draft whose request was saved unseen, and then cancelled, posts a new one', async ({
+  server,
+  openAs,
+}) => {
+  const owner = await server.member({ city: unique('Againton') });
+  const mine = async () => (await ok(owner.get('/requests?view=mine'))).items;
+  const page = await openAs(owner, '/requests/new');
+  await postAndLoseReply(page);
+  await ok(owner.patch(`/requests/${(await mine())[0].id}`, { status: 'cancelled' }));
+  await button(page, 'Post request').click();
+  await expect
+    .poll(async () => (await mine()).map(({ status }) => status).sort())
+    .toEqual(['cancelled', 'open']);
 });
 
 test('On a slow network, a request reaches one donor at once and one who was offline, and is fulfilled', async ({

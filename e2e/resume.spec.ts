@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { expect, test } from './support/fixtures';
+import { expect, ok, test } from './support/fixtures';
 import { chooseResume, resumeWith } from './support/resume';
 
 test('A resume comes in, and leaves as a PDF, as text and as JSON Resume', async ({ server, openAs }) => {
@@ -27,4 +27,19 @@ test('A resume comes in, and leaves as a PDF, as text and as JSON Resume', async
   const exported = JSON.parse(await readFile(await (await download).path(), 'utf8'));
   expect(exported.work).toEqual([{ name: 'Padma Pay', position: 'Engineer', startDate: '2019-03' }]);
   expect(exported.basics).not.toHaveProperty('email');
+});
+
+test('An imported job with no title can be edited without inventing one', async ({ server, openAs }) => {
+  const member = await server.member();
+  await ok(member.post('/me/seeker/import', { work: [{ name: 'Padma Labs', startDate: '2020' }] }));
+  const page = await openAs(member, '/profile/edit');
+  await page
+    .getByRole('button', { name: /Padma Labs/ })
+    .first()
+    .click();
+  await page.getByRole('switch', { name: 'Show on my profile' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Save' }).click();
+  await expect
+    .poll(async () => (await ok(member.get('/me'))).work)
+    .toMatchObject([{ role: '', onProfile: true }]);
 });

@@ -1,9 +1,12 @@
 import { optional, calendarDate, text, wholeNumber } from '@community/domain/core';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useMutation } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useEffect } from 'react';
 import { Platform } from 'react-native';
 import { z } from 'zod';
 import { useSavedForm } from '@/hooks/form/useSavedForm';
+import { PREPARING_INPUT } from '@/hooks/form/usePreparing';
 import { useSession } from '@/store/session';
 import { refused, renderKit, setOnline, settle, unreachable } from '../../../testing/render-kit';
 import { DateField } from './DateField';
@@ -109,6 +112,25 @@ it('takes a new key when an earlier version was already saved', async () => {
   await press('Post');
   await press('Post');
   expect(sent(1).idempotencyKey).not.toBe(sent(0).idempotencyKey);
+});
+
+it('does not save while input, such as a photo, is still being prepared', async () => {
+  let finish;
+  function Preparing() {
+    const { mutate } = useMutation({
+      ...PREPARING_INPUT,
+      mutationFn: () => new Promise((done) => (finish = done)),
+    });
+    useEffect(() => mutate(), [mutate]);
+    return <Plain title="Plasma" />;
+  }
+  await renderKit(<Preparing />);
+  await press('Post');
+  expect(save).not.toHaveBeenCalled();
+  finish();
+  await settle();
+  await press('Post');
+  expect(save).toHaveBeenCalledTimes(1);
 });
 
 it('sends once for a double tap', async () => {
