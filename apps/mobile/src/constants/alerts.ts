@@ -23,6 +23,8 @@ interface AlertLook {
   tone: Tone;
   /** A report's alert names its own subject. */
   subject?: keyof typeof SUBJECTS;
+  /** The screen to open, where that is not the subject's. */
+  link?: Subject['link'];
 }
 
 export const ALERT_LOOKS: Record<AlertKind, AlertLook> = {
@@ -36,20 +38,26 @@ export const ALERT_LOOKS: Record<AlertKind, AlertLook> = {
   'donor:ready': { icon: 'sunny-outline', tone: 'success', subject: 'donor' },
   'donor:confirm': { icon: 'help-circle-outline', tone: 'info', subject: 'donor' },
   'job:invite': { icon: 'mail-open-outline', tone: 'info', subject: 'job' },
-  'job:interest': { icon: 'briefcase-outline', tone: 'info', subject: 'job' },
+  'job:interest': {
+    icon: 'briefcase-outline',
+    tone: 'info',
+    subject: 'job',
+    link: (id) => `/jobs/${id}/candidates?view=shared`,
+  },
   'event:changed': { icon: 'calendar-outline', tone: 'warning', subject: 'event' },
   'event:cancelled': { icon: 'calendar-clear-outline', tone: 'red', subject: 'event' },
   'report:hidden': { icon: 'eye-off-outline', tone: 'warning' },
   'report:restored': { icon: 'eye-outline', tone: 'success' },
-  'report:removed': { icon: 'trash-outline', tone: 'red' },
+  // A removed post has no screen.
+  'report:removed': { icon: 'trash-outline', tone: 'red', link: () => '/legal/terms' },
 };
 
 export function subjectOf({ kind, details }: InboxAlert): Subject {
   return SUBJECTS[ALERT_LOOKS[kind].subject ?? details.targetType ?? 'user'];
 }
 
-/** The screen that an alert opens. A removed post has none, so that alert opens the rules. */
+/** The screen that an alert opens. */
 export function linkOf(alert: InboxAlert): string {
-  if (alert.kind === 'job:interest') return `/jobs/${alert.targetId}/candidates?view=shared`;
-  return alert.kind === 'report:removed' ? '/legal/terms' : subjectOf(alert).link(alert.targetId);
+  const { link = subjectOf(alert).link } = ALERT_LOOKS[alert.kind];
+  return link(alert.targetId);
 }
