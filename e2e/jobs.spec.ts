@@ -88,3 +88,19 @@ test('Apply copies a contact that is no link, and a shared profile can be taken 
   await page.getByRole('switch', { name: 'Share my seeker profile', checked: true }).click();
   await expect.poll(access).toBe(404);
 });
+
+test('A closed job past its last day says how to open it, and offers no Reopen', async ({
+  server,
+  openAs,
+}) => {
+  const poster = await server.member();
+  const { id } = await ok(poster.post('/jobs', jobDraft({ city: 'Dhaka' })));
+  await server.ctx.db
+    .updateTable('jobs')
+    .set({ status: 'closed', expiresAt: '2020-01-01' })
+    .where('id', '=', id)
+    .execute();
+  const page = await openAs(poster, `/jobs/${id}`);
+  await expect(page.getByText('To open it again')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Reopen job' })).toBeHidden();
+});

@@ -1,4 +1,3 @@
-import { todayIn } from '@community/domain/core';
 import type { JobSummary } from '@community/domain/jobs';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
@@ -11,13 +10,13 @@ import { Note } from '@/components/ui/Note';
 import { WideButton } from '@/components/ui/WideButton';
 import { useInterest } from '@/hooks/jobs/useInterests';
 import { usePosterActions } from '@/hooks/jobs/usePosterActions';
-import { useMe } from '@/hooks/session/useMe';
+import { useToday } from '@/hooks/session/useToday';
 
 export function PosterActions({ job }: { job: JobSummary }): ReactNode {
   const { t } = useTranslation('jobs');
   const { toggle } = usePosterActions(job);
   const count = useInterest(job.id).data?.count;
-  const today = todayIn(useMe().timeZone, new Date());
+  const today = useToday();
   const over = job.status === 'expired' || (job.status === 'closed' && job.expiresAt < today);
   return (
     <>

@@ -1,4 +1,3 @@
-import { todayIn, type CalendarDate } from '@community/domain/core';
 import {
   donationProblem,
   donorFields,
@@ -13,6 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { changeDonor, registerDonor } from '@/api/donor';
 import { useSavedForm, type SavedForm } from '@/hooks/form/useSavedForm';
 import { useMe } from '@/hooks/session/useMe';
+import { useToday } from '@/hooks/session/useToday';
 import { goBack } from '@/platform/go-back';
 import { withRule } from './field-rule';
 import { DONOR_RESOURCES, useShowDonor } from './useMyDonor';
@@ -22,10 +22,6 @@ const { contactPhone, lastDonation } = donorFields.shape;
 
 const phoneRule = (me: OwnProfile): typeof contactPhone =>
   withRule(contactPhone, (typed) => phoneProblem(typed, me.country));
-
-export function useToday(): CalendarDate {
-  return todayIn(useMe().timeZone, new Date());
-}
 
 /** The registration, starting from her profile or from an invitation's place. */
 export function useRegistrationForm(): SavedForm<typeof donorRegistration> {

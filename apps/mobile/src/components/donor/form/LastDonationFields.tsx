@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { DateField } from '@/components/form/DateField';
 import { Note } from '@/components/ui/Note';
 import { dateText } from '@/config/format';
-import { useToday } from '@/hooks/donor/useDonorForms';
+import { useToday } from '@/hooks/session/useToday';
 
 /** The date, and what it will mean for her. */
 export function LastDonationFields(): ReactNode {
